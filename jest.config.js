@@ -1,0 +1,9 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['./test/setup.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@gorhom|uuid)/)',
+  ],
+};
