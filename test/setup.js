@@ -1,0 +1,8 @@
+/* eslint-env jest */
+require('react-native-gesture-handler/jestSetup');
+require('fast-check').configureGlobal({ seed: 20270111 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
