@@ -155,3 +155,12 @@ export function collectIndexedEntries(
   }
   return [...entries];
 }
+
+/** Throws if `sourceId` is unknown. Use `ledger.sources.get` for an id that may be stale. */
+export function getSource(ledger: Ledger, sourceId: string): Source {
+  const source = ledger.sources.get(sourceId);
+  if (!source) {
+    throw new Error(`sourceId ${sourceId} is not in the ledger`);
+  }
+  return source;
+}
