@@ -1,0 +1,12 @@
+"""Input limits of the spreadsheet reader."""
+
+MAX_FILE_BYTES = 5 * 1024 * 1024
+MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
+MAX_ROW_COUNT = 20_000
+# Titles, headers and totals do not count towards MAX_ROW_COUNT, but they take memory too.
+MAX_NON_EMPTY_ROW_COUNT = MAX_ROW_COUNT + 2_000
+MAX_COLUMN_COUNT = 100
+MAX_LAYOUT_COUNT = 50
+MAX_READER_MEMORY_BYTES = 400 * 1024 * 1024
+READER_TIMEOUT_SECONDS = 25
+MAX_CONCURRENT_READERS = 2
