@@ -41,3 +41,15 @@ export function getRecordIds(change: LedgerChange): string[] {
       return change.updates.map(update => update.entryId);
   }
 }
+
+/** Returns the ids of the last-write-wins units that `change` writes. */
+export function getUnitIds(change: LedgerChange): string[] {
+  switch (change.type) {
+    case 'setReceipts':
+      return change.updates.map(update => update.installmentId);
+    case 'setPayoutStatuses':
+      return change.updates.map(update => update.payoutId);
+    default:
+      return getRecordIds(change);
+  }
+}

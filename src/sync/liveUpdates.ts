@@ -1,0 +1,43 @@
+import { getRetryDelayMs } from './backoff';
+
+/**
+ * Calls `onChange` whenever the server reports that there is something to pull, and reconnects
+ * with backoff. Returns a function that disconnects.
+ */
+export function subscribeToLiveUpdates(
+  apiUrl: string,
+  token: string,
+  onChange: () => void,
+): () => void {
+  let socket: WebSocket;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function connect(): void {
+    socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/sync/live`);
+    // The token is a message because URLs are written to access logs.
+    socket.onopen = () => socket.send(token);
+    socket.onmessage = () => {
+      failureCount = 0;
+      onChange();
+    };
+    socket.onclose = () => {
+      failureCount += 1;
+      reconnectTimer = setTimeout(reconnect, getRetryDelayMs(failureCount));
+    };
+  }
+
+  function reconnect(): void {
+    // Messages were missed meanwhile, and a revoked token shows only as a 401 on a pull.
+    onChange();
+    connect();
+  }
+
+  connect();
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  };
+}
