@@ -9,23 +9,26 @@ import type { CalendarDate, Entry, Installment, Month } from './types';
 /** One of a month's three cards, or what is overdue from the months before it. */
 export type DueCategory = PaymentStatus | 'earlierOverdue';
 
-/** An installment, with the own share that it contributes to a figure. */
-export interface DueItem {
+interface DueInstallment {
   entry: Entry;
   installment: Installment;
+}
+
+/** An installment, with the own share that it contributes to a figure. */
+export interface DueItem extends DueInstallment {
   cents: number;
 }
 
 /** Returns the share of each installment due in `month`, among the entries of `index`. */
 export function getDueShares(index: MonthIndex, month: Month): InstallmentShare[] {
   const shares: InstallmentShare[] = [];
-  for (const entry of getIndexedEntries(index, month)) {
-    for (const share of getInstallmentShares(entry)) {
-      if (share.installment.dueDate.startsWith(month)) {
+  getIndexedEntries(index, month).forEach(entry => {
+    getInstallmentShares(entry).forEach(share => {
+      if (getMonth(share.installment.dueDate) === month) {
         shares.push(share);
       }
-    }
-  }
+    });
+  });
   return shares;
 }
 
@@ -35,7 +38,7 @@ function getOpenItems(ledger: Ledger, month: Month): DueItem[] {
     .map(({ entry, installment, openCents }) => ({ entry, installment, cents: openCents }));
 }
 
-function compareDueItems(first: DueItem, second: DueItem): number {
+function compareDueDates(first: DueInstallment, second: DueInstallment): number {
   return (
     compareStrings(first.installment.dueDate, second.installment.dueDate) ||
     compareStrings(first.entry.serviceDate, second.entry.serviceDate) ||
@@ -80,19 +83,32 @@ export function listDueItems(
   category: DueCategory,
   today: CalendarDate,
 ): DueItem[] {
-  return findDueItems(ledger, month, category, today).sort(compareDueItems);
+  return findDueItems(ledger, month, category, today).sort(compareDueDates);
 }
 
 /** Returns the first `count` open installments due on or after `today`. */
 export function listUpcomingItems(ledger: Ledger, today: CalendarDate, count: number): DueItem[] {
   const currentMonth = getMonth(today);
   const months = [...ledger.openByDueMonth.keys()].filter(month => month >= currentMonth).sort();
-  const items: DueItem[] = [];
+  const candidates: DueInstallment[] = [];
   for (const month of months) {
-    items.push(...listDueItems(ledger, month, 'toReceive', today));
-    if (items.length >= count) {
+    getIndexedEntries(ledger.openByDueMonth, month).forEach(entry => {
+      entry.installments.forEach(installment => {
+        const { dueDate } = installment;
+        if (dueDate >= today && getMonth(dueDate) === month && isInstallmentOpen(installment)) {
+          candidates.push({ entry, installment });
+        }
+      });
+    });
+    if (candidates.length >= count) {
       break;
     }
   }
-  return items.slice(0, count);
+  return candidates
+    .sort(compareDueDates)
+    .slice(0, count)
+    .map(({ entry, installment }) => {
+      const { openCents } = getInstallmentShares(entry)[entry.installments.indexOf(installment)];
+      return { entry, installment, cents: openCents };
+    });
 }

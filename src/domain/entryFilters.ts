@@ -1,6 +1,6 @@
 import { getIndexedEntries, type Ledger } from './ledger';
 import { getEntryStatus, type PaymentStatus } from './status';
-import { compareStrings, normalizeText } from './text';
+import { compareStrings, foldText, normalizeText } from './text';
 import type { CalendarDate, Entry, EntryType, Month } from './types';
 
 /** An absent criterion matches every entry. */
@@ -18,8 +18,8 @@ function containsWords(note: string | null, words: string[]): boolean {
   if (note === null) {
     return false;
   }
-  const normalizedNote = normalizeText(note);
-  return words.every(word => normalizedNote.includes(word));
+  const foldedNote = foldText(note);
+  return words.every(word => foldedNote.includes(word));
 }
 
 /** Orders by start time within a day. Entries without times come last. */

@@ -109,7 +109,9 @@ function updateRecords<Item extends { id: string }>(
   if (upserted.length === 0 && deletedIds.length === 0) {
     return records;
   }
-  const updated = new Map(records);
+  // Copying with `forEach` allocates no key-value pairs, unlike `new Map(records)`.
+  const updated = new Map<string, Item>();
+  records.forEach((record, id) => updated.set(id, record));
   upserted.forEach(record => updated.set(record.id, record));
   deletedIds.forEach(id => updated.delete(id));
   return updated;

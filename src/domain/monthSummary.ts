@@ -2,7 +2,6 @@ import { sumBy } from './collections';
 import { getMonth, getMonthsBetween } from './dates';
 import { type DueItem, findDueItems, getDueShares, listUpcomingItems } from './dueItems';
 import { getIndexedEntries, type Ledger } from './ledger';
-import type { InstallmentShare } from './ownShare';
 import { getOwedToColleaguesCents } from './payouts';
 import { getNetCents } from './receipts';
 import { compareStrings } from './text';
@@ -33,38 +32,42 @@ export interface MonthSummary {
   upcomingItems: DueItem[];
 }
 
-function getSourceTotals(shares: InstallmentShare[]): SourceTotal[] {
-  const totals = new Map<string, number>();
-  for (const { entry, receivedCents, openCents } of shares) {
-    totals.set(entry.sourceId, (totals.get(entry.sourceId) ?? 0) + receivedCents + openCents);
-  }
-  return [...totals]
+type DueTotals = Pick<
+  MonthSummary,
+  'receivedCents' | 'toReceiveCents' | 'overdueCents' | 'totalCents' | 'sourceTotals'
+>;
+
+function getDueTotals(ledger: Ledger, month: Month, today: CalendarDate): DueTotals {
+  const totals = { receivedCents: 0, toReceiveCents: 0, overdueCents: 0, totalCents: 0 };
+  const centsBySource = new Map<string, number>();
+  getDueShares(ledger.byDueMonth, month).forEach(share => {
+    const { entry, installment, receivedCents, openCents } = share;
+    const cents = receivedCents + openCents;
+    totals.receivedCents += receivedCents;
+    totals[installment.dueDate < today ? 'overdueCents' : 'toReceiveCents'] += openCents;
+    totals.totalCents += cents;
+    centsBySource.set(entry.sourceId, (centsBySource.get(entry.sourceId) ?? 0) + cents);
+  });
+  const sourceTotals = [...centsBySource]
     .map(([sourceId, cents]) => ({ sourceId, cents }))
     .sort((a, b) => b.cents - a.cents || compareStrings(a.sourceId, b.sourceId));
+  return { ...totals, sourceTotals };
 }
 
 function getArrivedCents(ledger: Ledger, month: Month): number {
   return sumBy(getIndexedEntries(ledger.byReceiptMonth, month), entry =>
     sumBy(entry.installments, ({ receipts }) =>
-      sumBy(receipts, receipt => (receipt.receivedAt.startsWith(month) ? getNetCents(receipt) : 0)),
+      sumBy(receipts, receipt =>
+        getMonth(receipt.receivedAt) === month ? getNetCents(receipt) : 0,
+      ),
     ),
   );
 }
 
 export function summarizeMonth(ledger: Ledger, month: Month, today: CalendarDate): MonthSummary {
-  const shares = getDueShares(ledger.byDueMonth, month);
-  const receivedCents = sumBy(shares, share => share.receivedCents);
-  const openCents = sumBy(shares, share => share.openCents);
-  const overdueCents = sumBy(shares, share =>
-    share.installment.dueDate < today ? share.openCents : 0,
-  );
   const earlierItems = findDueItems(ledger, month, 'earlierOverdue', today);
   return {
-    receivedCents,
-    toReceiveCents: openCents - overdueCents,
-    overdueCents,
-    totalCents: receivedCents + openCents,
-    sourceTotals: getSourceTotals(shares),
+    ...getDueTotals(ledger, month, today),
     earlierOverdueCents: sumBy(earlierItems, item => item.cents),
     arrivedCents: getArrivedCents(ledger, month),
     owedToColleaguesCents: getOwedToColleaguesCents(ledger),

@@ -1,13 +1,13 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
+/** Returns `text` in lowercase and without accents. */
+export function foldText(text: string): string {
+  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+}
+
 /** Returns a comparison key that ignores case, accents and extra whitespace. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .toLowerCase()
-    .trim()
-    .replace(/\s+/g, ' ');
+  return foldText(text).trim().replace(/\s+/g, ' ');
 }
 
 /** Orders by code unit, which is chronological for calendar dates, months and clock times. */
