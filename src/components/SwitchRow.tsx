@@ -1,0 +1,27 @@
+import { Switch } from 'react-native';
+import { useTheme } from '../theme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...props}
+      action={
+        <Switch
+          aria-label={props.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={12}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.track, true: colors.primary }}
+        />
+      }
+    />
+  );
+}

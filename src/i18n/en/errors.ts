@@ -1,0 +1,36 @@
+export const errors = {
+  crash: 'This screen ran into a problem. Everything you saved is safe.',
+  /** By the `code` of an API error or of one of its field errors. */
+  codes: {
+    unknown: 'Something went wrong. Try again in a moment.',
+    network: "Couldn't reach the server. Check your connection and try again.",
+    timeout: 'The server took too long to answer. Try again.',
+    service_unavailable: 'The service is unavailable right now. Try again in a few minutes.',
+    rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+    invalid: "This value wasn't accepted. Check it and try again.",
+    too_long: 'This text is too long.',
+    invalid_credentials: 'Wrong e-mail or password.',
+    invalid_email: 'Enter an address like name@example.com.',
+    email_taken: 'This e-mail already has an account. Sign in instead.',
+    unknown_referral_code: "We couldn't find this code. Check it or leave it blank.",
+    invalid_code: 'This code is wrong or has expired.',
+    wrong_password: "This isn't your current password.",
+    invalid_cpf: 'This CPF is not valid. Check the digits.',
+    invalid_tax_id: 'This CPF or CNPJ is not valid. Check the digits.',
+    deadline_out_of_range: 'The payment deadline is out of range.',
+    deductions_exceed_receipt: 'The deductions are more than the amount settled.',
+    entry_deleted: 'This entry was deleted on another device.',
+    entry_not_found: 'This entry no longer exists.',
+    installment_has_receipts:
+      'An installment was marked received on another device. Reverse that receipt first.',
+    installment_not_found: 'This installment was removed on another device.',
+    installments_differ_from_gross: "The installments don't add up to the gross value.",
+    payout_not_found: 'This payout was removed on another device.',
+    payouts_exceed_gross: 'The payouts are more than the gross value.',
+    receipts_exceed_installment:
+      'The amount received is more than the installment, which changed on another device.',
+    shift_duration_out_of_range: 'A shift must end after it starts and last at most 36 hours.',
+    source_deleted: 'This source was deleted on another device.',
+    source_not_found: 'This source no longer exists. Choose another.',
+  },
+};

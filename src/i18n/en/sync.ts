@@ -1,0 +1,45 @@
+export const sync = {
+  banner: {
+    offline_zero: 'Offline. You can keep recording.',
+    offline_one: 'Offline. {{count}} edit saved on this phone.',
+    offline_other: 'Offline. {{count}} edits saved on this phone.',
+    unreachable_zero: "Couldn't reach the server.",
+    unreachable_one: '{{count}} edit not sent yet.',
+    unreachable_other: '{{count}} edits not sent yet.',
+    refused_one: '{{count}} edit needs attention.',
+    refused_other: '{{count}} edits need attention.',
+    awaitingRenewal_one: '{{count}} edit will be sent when you renew.',
+    awaitingRenewal_other: '{{count}} edits will be sent when you renew.',
+    review: 'Review',
+    retry: 'Try again',
+    renew: 'Renew',
+  },
+  loadFailed: {
+    title: "Couldn't open your data",
+    message: "This phone's storage couldn't be read. Nothing was deleted.",
+  },
+  firstSyncFailed: {
+    title: "Couldn't download your data",
+    message: 'This phone needs a connection once. After that, Provento works offline.',
+  },
+  refusedEdits: {
+    title: 'Edits to review',
+    explanation:
+      "The server didn't accept these edits, so they exist only on this phone. Fix or discard each one.",
+    emptyTitle: 'All caught up',
+    emptyMessage: 'No edit needs your attention.',
+    refusedWithGroup: 'It belongs to a payment that was not accepted.',
+    fix: 'Fix',
+    discard: 'Discard',
+    discardTitle: 'Discard this edit?',
+    discardMessage: 'The record goes back to the version on the server, if it has one.',
+    operations: {
+      upsertSource: 'Source',
+      deleteSource: 'Source deletion',
+      upsertEntry: 'Entry',
+      deleteEntry: 'Entry deletion',
+      setReceipts: 'Payment received',
+      setPayoutStatuses: 'Colleague payout',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+import type { taxReport as english } from '../en/taxReport';
+
+export const taxReport: typeof english = {};
