@@ -1,0 +1,10 @@
+import type { CalendarDate, Month } from '../../domain/types';
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type EntriesParamList = {
+  EntryForm: { entryId?: string; serviceDate?: CalendarDate } | undefined;
+  EntryDetail: { entryId: string };
+  DueItems: { month: Month; status: 'received' | 'toReceive' | 'overdue' };
+};
+
+export const entriesScreens: ScreenMap<EntriesParamList> = {};

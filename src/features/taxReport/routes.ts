@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type TaxReportParamList = {
+  TaxReport: undefined;
+};
+
+export const taxReportScreens: ScreenMap<TaxReportParamList> = {};

@@ -1,0 +1,52 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { authScreens } from '../features/auth/routes';
+import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen';
+import { accountScreens } from '../features/account/routes';
+import { colleaguesScreens } from '../features/colleagues/routes';
+import { entriesScreens } from '../features/entries/routes';
+import { importsScreens } from '../features/imports/routes';
+import { paymentsScreens } from '../features/payments/routes';
+import { remindersScreens } from '../features/reminders/routes';
+import { scansScreens } from '../features/scans/routes';
+import { sourcesScreens } from '../features/sources/routes';
+import { subscriptionScreens } from '../features/subscription/routes';
+import { syncScreens } from '../features/sync/routes';
+import { taxReportScreens } from '../features/taxReport/routes';
+import { useSessionStore } from '../store/sessionStore';
+import type { RootParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+const signedInScreens = {
+  Tabs: TabNavigator,
+  ...accountScreens,
+  ...colleaguesScreens,
+  ...entriesScreens,
+  ...importsScreens,
+  ...paymentsScreens,
+  ...remindersScreens,
+  ...scansScreens,
+  ...sourcesScreens,
+  ...subscriptionScreens,
+  ...syncScreens,
+  ...taxReportScreens,
+};
+
+function renderScreens(screens: object): ReactElement[] {
+  return Object.entries(screens).map(([name, component]: [string, ComponentType]) => (
+    <Stack.Screen key={name} name={name as keyof RootParamList} component={component} />
+  ));
+}
+
+export function RootNavigator() {
+  const isSignedIn = useSessionStore(state => state.status === 'signedIn');
+  const isOnboardingDue = useSessionStore(state => state.account?.displayName === null);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isOnboardingDue && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {renderScreens(isSignedIn ? signedInScreens : authScreens)}
+    </Stack.Navigator>
+  );
+}
