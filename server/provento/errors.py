@@ -55,6 +55,11 @@ class UnauthorizedError(ApiError):
         super().__init__(401, code, message, headers={"WWW-Authenticate": "Bearer"})
 
 
+class AccountDeletedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("account_deleted", "The token's account was deleted.")
+
+
 class NotFoundError(ApiError):
     def __init__(self, message: str) -> None:
         super().__init__(404, "not_found", message)

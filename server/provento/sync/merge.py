@@ -150,7 +150,7 @@ def _find_conflicts(
     if merged.source_id in records.source_tombstones:
         # A tombstone has no content to restore, so the client upserts its copy, archived.
         yield FieldError(path=["sourceId"], code="source_deleted")
-    elif merged.source_id not in records.sources:
+    elif not records.has_source(merged.source_id):
         yield FieldError(path=["sourceId"], code="source_not_found")
     if stored is None:
         return
