@@ -28,7 +28,7 @@ export function subscribeToLiveUpdates(
   }
 
   function reconnect(): void {
-    // Messages were missed meanwhile, and a revoked token shows only as a 401 on a pull.
+    // The socket may have been refused for its token, which only a sync's 401 reveals.
     onChange();
     connect();
   }

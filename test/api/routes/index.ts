@@ -1,0 +1,13 @@
+import type { Route } from '../types';
+import { ACCOUNT_ROUTES } from './account';
+import { AUTH_ROUTES } from './auth';
+import { HEALTH_ROUTES } from './health';
+import { SYNC_ROUTES } from './sync';
+
+/** One file for each router of the server. */
+export const ROUTES: Route[] = [
+  ...ACCOUNT_ROUTES,
+  ...AUTH_ROUTES,
+  ...HEALTH_ROUTES,
+  ...SYNC_ROUTES,
+];

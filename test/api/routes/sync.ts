@@ -1,0 +1,35 @@
+import { MAX_RECORDS_PER_REQUEST } from '../../../src/domain/limits';
+import { getRecordIds, type Operation } from '../../../src/sync/operations';
+import { createFieldError, HttpError, type AuthenticatedRequest, type Route } from '../types';
+
+function pushOperations({
+  database,
+  user,
+  body,
+}: AuthenticatedRequest<{ operations: Operation[] }>) {
+  if (body.operations.flatMap(getRecordIds).length > MAX_RECORDS_PER_REQUEST) {
+    throw createFieldError('operations', 'too_long');
+  }
+  const code = 'subscription_required';
+  const unpaidErrors = body.operations.flatMap(({ timestamp }, index) =>
+    timestamp >= (user.expiredAt ?? Infinity) ? { path: ['operations', index], code } : [],
+  );
+  if (unpaidErrors.length > 0) {
+    throw new HttpError(402, code, unpaidErrors);
+  }
+  const serverTime = database.clock.getTime();
+  user.ledger.push(body.operations, serverTime);
+  database.notifyDevices(user);
+  return { revision: user.ledger.revision, serverTime };
+}
+
+export const SYNC_ROUTES: Route[] = [
+  { name: 'POST /sync/push', handle: pushOperations },
+  {
+    name: 'GET /sync/pull',
+    handle: ({ database, user, params }: AuthenticatedRequest<never>) => ({
+      ...user.ledger.pull(Number(params.cursor), Number(params.limit)),
+      serverTime: database.clock.getTime(),
+    }),
+  },
+];
