@@ -1,11 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { version } from '../../../package.json';
 import type { NetworkMonitor, Services, TokenStorage } from '../../../src/services/types';
-import { TOKEN_KEY } from '../storageKeys';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { notifications } from './notifications';
 import { sharing } from './sharing';
+
+const TOKEN_KEY = 'preview.token';
 
 const tokenStorage: TokenStorage = {
   getToken: async () => localStorage.getItem(TOKEN_KEY),

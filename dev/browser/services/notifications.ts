@@ -1,6 +1,7 @@
 import type { Notifications, ScheduledNotification } from '../../../src/services/types';
-import { NOTIFICATIONS_KEY } from '../storageKeys';
 
+/** End-to-end tests read the pending notifications from this `localStorage` key. */
+export const NOTIFICATIONS_KEY = 'preview.notifications';
 /** `setTimeout` fires at once for a longer delay. */
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
