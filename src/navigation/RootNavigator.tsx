@@ -7,6 +7,7 @@ import { colleaguesScreens } from '../features/colleagues/routes';
 import { entriesScreens } from '../features/entries/routes';
 import { importsScreens } from '../features/imports/routes';
 import { paymentsScreens } from '../features/payments/routes';
+import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { remindersScreens } from '../features/reminders/routes';
 import { scansScreens } from '../features/scans/routes';
 import { sourcesScreens } from '../features/sources/routes';
@@ -44,9 +45,12 @@ export function RootNavigator() {
   const isSignedIn = useSessionStore(state => state.status === 'signedIn');
   const isOnboardingDue = useSessionStore(state => state.account?.displayName === null);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {isOnboardingDue && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
-      {renderScreens(isSignedIn ? signedInScreens : authScreens)}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboardingDue && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {renderScreens(isSignedIn ? signedInScreens : authScreens)}
+      </Stack.Navigator>
+      {isSignedIn && <ReminderScheduler />}
+    </>
   );
 }

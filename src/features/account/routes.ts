@@ -1,4 +1,7 @@
 import type { ScreenMap } from '../../navigation/screenMap';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { ProfileScreen } from './screens/ProfileScreen';
 
 export type AccountParamList = {
   ChangePassword: undefined;
@@ -6,4 +9,8 @@ export type AccountParamList = {
   Profile: undefined;
 };
 
-export const accountScreens: ScreenMap<AccountParamList> = {};
+export const accountScreens: ScreenMap<AccountParamList> = {
+  ChangePassword: ChangePasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Profile: ProfileScreen,
+};

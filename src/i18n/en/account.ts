@@ -18,8 +18,6 @@ export const account = {
   },
   download: {
     title: 'Download my data',
-    description: 'Everything in your account, as a JSON file',
-    syncFailed: 'Downloading needs a connection, so that the file is complete.',
   },
   signOut: {
     title: 'Sign out',
@@ -37,6 +35,7 @@ export const account = {
     subscriptionNote: 'If you subscribe, also cancel the subscription where you bought it.',
     confirmationWord: 'DELETE',
     confirmation: 'Type {{word}} to confirm',
+    wrongWord: 'The word must be {{word}}.',
     confirm: 'Delete my account',
   },
 };

@@ -20,8 +20,6 @@ export const account: typeof english = {
   },
   download: {
     title: 'Baixar meus dados',
-    description: 'Tudo o que há na sua conta, em um arquivo JSON',
-    syncFailed: 'É preciso ter conexão para que o arquivo saia completo.',
   },
   signOut: {
     title: 'Sair',
@@ -40,6 +38,7 @@ export const account: typeof english = {
     subscriptionNote: 'Se você assina, cancele também a assinatura onde a contratou.',
     confirmationWord: 'EXCLUIR',
     confirmation: 'Digite {{word}} para confirmar',
+    wrongWord: 'A palavra deve ser {{word}}.',
     confirm: 'Excluir minha conta',
   },
 };

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { confirmPasswordReset } from '../../../api/endpoints/auth';
 import { Button } from '../../../components/Button';
-import { FormError } from '../../../components/form/FormError';
 import { FormIntro } from '../../../components/form/FormIntro';
+import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { TextField } from '../../../components/form/TextField';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
@@ -19,7 +19,7 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
   const navigation = useAppNavigation();
   const api = useApi();
   const { startSession } = useSession();
-  const { control, isSubmitting, submit } = useOnlineForm({
+  const form = useOnlineForm({
     schema: object({
       code: string().trim().required(t('validation.codeRequired')),
       password: createNewPasswordRule(),
@@ -27,16 +27,12 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
     defaultValues: { code: '', password: '' },
     onSubmit: async values => startSession(await confirmPasswordReset(api, { email, ...values })),
   });
+  const { control, submit } = form;
 
   return (
     <Screen
       header={<Header title={t('reset.title')} />}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('reset.confirm')} isBusy={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter form={form} label={t('reset.confirm')} />}
     >
       <FormIntro
         icon="email-check-outline"

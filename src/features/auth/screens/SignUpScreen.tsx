@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { signUp } from '../../../api/endpoints/auth';
-import { Button } from '../../../components/Button';
-import { FormError } from '../../../components/form/FormError';
 import { FormIntro } from '../../../components/form/FormIntro';
+import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { TextField } from '../../../components/form/TextField';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
@@ -20,7 +19,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { language } = useFormatters();
   const api = useApi();
   const { startSession } = useSession();
-  const { control, setFocus, isSubmitting, submit } = useOnlineForm({
+  const form = useOnlineForm({
     schema: object({
       email: createEmailRule(),
       password: createNewPasswordRule(),
@@ -32,16 +31,12 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
         await signUp(api, { ...credentials, language, referralCode: referralCode || null }),
       ),
   });
+  const { control, setFocus, submit } = form;
 
   return (
     <Screen
       header={<Header title={t('signUp')} />}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('signUp')} isBusy={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter form={form} label={t('signUp')} />}
     >
       <FormIntro icon="gift-outline" title={t('signUpTitle')} message={t('signUpMessage')} />
       <EmailField
