@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Money } from '../../../components/Money';
+import { Section } from '../../../components/Section';
+import type { DueItem } from '../../../domain/dueItems';
+import { sumOpenCents } from '../../../domain/openItems';
+import { getOpenCents } from '../../../domain/receipts';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { getItemTitle, listItemDetails } from '../describeItem';
+import { DueBadge } from './DueBadge';
+import { PagedListCard } from './PagedListCard';
+
+interface ItemChecklistProps {
+  items: DueItem[];
+  selectedItems: DueItem[];
+  onChange(selectedItems: DueItem[]): void;
+}
+
+export function ItemChecklist({ items, selectedItems, onChange }: ItemChecklistProps) {
+  const { t } = useTranslation('payments');
+  const { formatDate } = useFormatters();
+  const areAllSelected = selectedItems.length === items.length;
+
+  function renderItem(item: DueItem) {
+    const isSelected = selectedItems.includes(item);
+    return (
+      <ListRow
+        key={item.installment.id}
+        role="checkbox"
+        aria-checked={isSelected}
+        title={getItemTitle(item, formatDate)}
+        subtitle={listItemDetails(item).join(' · ')}
+        leading={
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={isSelected ? 'primary' : 'textSecondary'}
+            size={24}
+          />
+        }
+        trailing={
+          <>
+            <Money cents={getOpenCents(item.installment)} />
+            <DueBadge dueDate={item.installment.dueDate} />
+          </>
+        }
+        onPress={() =>
+          onChange(
+            isSelected ? selectedItems.filter(other => other !== item) : [...selectedItems, item],
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Section
+      title={t('record.items')}
+      action={{
+        label: t(areAllSelected ? 'record.selectNone' : 'record.selectAll'),
+        onPress: () => onChange(areAllSelected ? [] : items),
+      }}
+    >
+      <PagedListCard
+        items={items}
+        renderItem={renderItem}
+        header={
+          <ListRow
+            title={t('record.selection', { count: selectedItems.length, total: items.length })}
+            trailing={<Money cents={sumOpenCents(selectedItems)} color="primary" />}
+          />
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import type { PaymentItem } from '../../domain/payment';
+import { i18n } from '../../i18n';
+
+/** Returns what tells an item from others of its day, such as its times or installment number. */
+export function listItemDetails({ entry, installment }: PaymentItem): string[] {
+  const total = entry.installments.length;
+  return [
+    entry.startTime && `${entry.startTime}–${entry.endTime}`,
+    total > 1 && i18n.t('payments:installmentOf', { number: installment.number, total }),
+  ].filter(detail => typeof detail === 'string');
+}
+
+/** Returns "Shift · Jan 5, 2027". */
+export function getItemTitle({ entry }: PaymentItem, formatDate: (date: string) => string): string {
+  return `${i18n.t(`entryTypes.${entry.type}`)} · ${formatDate(entry.serviceDate)}`;
+}
