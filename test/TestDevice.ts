@@ -11,6 +11,11 @@ import { Connection } from './api/Connection';
 import { TEST_EMAIL, TEST_PASSWORD } from './api/inMemoryApi';
 import { createFakeServices } from './fakeServices';
 
+/** Resolves once all work on fake services has finished, since none of it uses a timer. */
+export function flushPromises(): Promise<void> {
+  return Promise.resolve().then(() => new Promise(resolve => process.nextTick(resolve)));
+}
+
 /** The app without its screens, on fake services. It syncs only when a test calls `sync()`. */
 export class TestDevice {
   readonly connection: Connection;
@@ -46,7 +51,7 @@ export class TestDevice {
     await this.manager.startSession(
       await signIn(this.manager.api, { email, password: TEST_PASSWORD }),
     );
-    await this.waitForLoad();
+    await flushPromises();
   }
 
   /** Keeps only what is in device storage. */
@@ -54,7 +59,7 @@ export class TestDevice {
     await this.manager.dispose();
     this.createProcess();
     await this.manager.restore();
-    await this.waitForLoad();
+    await flushPromises();
   }
 
   save(...changes: LedgerChange[]) {
@@ -64,7 +69,7 @@ export class TestDevice {
   /** Also waits for the end of the session, if the sync met a 401. */
   async sync(): Promise<boolean> {
     const hasSucceeded = await this.manager.syncNow();
-    await new Promise(resolve => process.nextTick(resolve));
+    await flushPromises();
     return hasSucceeded;
   }
 
@@ -76,13 +81,5 @@ export class TestDevice {
     };
     this.manager = new SessionManager(this.services, this.stores);
     this.manager.api.defaults.adapter = this.connection.adapter;
-  }
-
-  private async waitForLoad(): Promise<void> {
-    if (this.session.status === 'signedIn' && this.loadStatus === 'loading') {
-      await new Promise(resolve =>
-        this.stores.ledger.subscribe(({ status }) => status !== 'loading' && resolve(status)),
-      );
-    }
   }
 }

@@ -32,6 +32,10 @@ export class Connection {
     this.interceptors.set(requestName, interceptor);
   }
 
+  clearInterceptors(): void {
+    this.interceptors.clear();
+  }
+
   /** The API handles the next such request, but the connection drops before the response. */
   loseNextResponse(requestName: string): void {
     this.interceptNext(requestName, async (send, config) => {
