@@ -2,6 +2,8 @@
 
 from typing import Literal
 
+from provento.imports.limits import MAX_ROW_COUNT
+
 FileErrorCode = Literal[
     "spreadsheet_too_large",
     "spreadsheet_too_many_rows",
@@ -44,6 +46,10 @@ class SpreadsheetError(Exception):
         super().__init__(code, message)
         self.code = code
         self.message = message
+
+
+def create_too_many_rows_error() -> SpreadsheetError:
+    return SpreadsheetError("spreadsheet_too_many_rows", f"The file exceeds {MAX_ROW_COUNT} rows.")
 
 
 class CellError(Exception):

@@ -3,7 +3,7 @@
 from itertools import islice
 
 from provento.imports import limits
-from provento.imports.errors import RowErrorCode, SpreadsheetError
+from provento.imports.errors import RowErrorCode, SpreadsheetError, create_too_many_rows_error
 from provento.imports.layouts import Layout, find_layouts
 from provento.imports.mapping import ColumnMapping, has_required_fields, suggest_mapping
 from provento.imports.schemas import (
@@ -41,9 +41,7 @@ def build_preview(data: bytes, options: ImportOptions) -> ImportPreview:
         for result in read_table(layout, mapping, options, date_order)
     ]
     if len(results) > limits.MAX_ROW_COUNT:
-        raise SpreadsheetError(
-            "spreadsheet_too_many_rows", f"The file exceeds {limits.MAX_ROW_COUNT} rows."
-        )
+        raise create_too_many_rows_error()
 
     sheet_indexes = {sheet.name: index for index, sheet in enumerate(sheets)}
     results.sort(key=lambda result: (sheet_indexes[result.sheet], result.row_number))

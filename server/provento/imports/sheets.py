@@ -3,6 +3,7 @@
 import csv
 import datetime
 import io
+import re
 import warnings
 import zipfile
 from collections import Counter
@@ -16,12 +17,13 @@ import charset_normalizer
 import openpyxl
 
 from provento.imports import limits
-from provento.imports.errors import SpreadsheetError
+from provento.imports.errors import SpreadsheetError, create_too_many_rows_error
 from provento.imports.text import clean_cell
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of .xls files and of password-protected .xlsx files.
 _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+_CELL_VALUE_TAG = re.compile(rb"<[vt]>[^<]")
 _DELIMITERS = ";\t,|"
 _DELIMITER_SAMPLE_LINE_COUNT = 100
 
@@ -65,9 +67,7 @@ def _enforce_limits(rows: Iterator[tuple[str | None, Row]]) -> Iterator[tuple[st
     non_empty_rows = ((name, row) for name, row in rows if any(row.cells))
     for row_count, (name, row) in enumerate(non_empty_rows, start=1):
         if row_count > limits.MAX_NON_EMPTY_ROW_COUNT:
-            raise SpreadsheetError(
-                "spreadsheet_too_many_rows", f"The file exceeds {limits.MAX_ROW_COUNT} rows."
-            )
+            raise create_too_many_rows_error()
         if any(row.cells[limits.MAX_COLUMN_COUNT :]):
             raise SpreadsheetError(
                 "spreadsheet_too_many_columns",
@@ -118,7 +118,7 @@ def _score_delimiter(lines: list[str], delimiter: str) -> int:
 
 def _read_xlsx_rows(data: bytes) -> Iterator[tuple[str, Row]]:
     try:
-        _check_uncompressed_size(data)
+        _check_workbook_size(data)
         # openpyxl warns about features that it drops, and the warnings can quote cell values.
         with (
             warnings.catch_warnings(action="ignore"),
@@ -146,15 +146,23 @@ def _read_xlsx_rows(data: bytes) -> Iterator[tuple[str, Row]]:
         ) from error
 
 
-def _check_uncompressed_size(data: bytes) -> None:
-    # zipfile never returns more than a member's declared size, so the declared sizes suffice.
+def _check_workbook_size(data: bytes) -> None:
+    """Refuse an oversized workbook in a fraction of the time that parsing it takes."""
     with zipfile.ZipFile(io.BytesIO(data)) as archive:
-        size = sum(member.file_size for member in archive.infolist())
-    if size > limits.MAX_UNCOMPRESSED_BYTES:
-        raise SpreadsheetError(
-            "spreadsheet_too_large",
-            f"The workbook exceeds {limits.MAX_UNCOMPRESSED_BYTES} bytes when uncompressed.",
+        # zipfile never returns more than a member's declared size.
+        if sum(member.file_size for member in archive.infolist()) > limits.MAX_UNCOMPRESSED_BYTES:
+            raise SpreadsheetError(
+                "spreadsheet_too_large",
+                f"The workbook exceeds {limits.MAX_UNCOMPRESSED_BYTES} bytes when uncompressed.",
+            )
+        row_count = sum(
+            _CELL_VALUE_TAG.search(row_xml) is not None
+            for name in archive.namelist()
+            if name.startswith("xl/worksheets/")
+            for row_xml in archive.read(name).split(b"</row>")
         )
+    if row_count > limits.MAX_NON_EMPTY_ROW_COUNT:
+        raise create_too_many_rows_error()
 
 
 def _format_value(value: object, number_format: str) -> str:

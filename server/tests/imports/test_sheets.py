@@ -66,6 +66,7 @@ def test_typed_cells_are_read_by_value(preview_xlsx):
         (lambda: b"a" * (5 * 1024 * 1024 + 1), "spreadsheet_too_large"),
         (lambda: build_zip(bytes(50 * 1024 * 1024 + 1)), "spreadsheet_too_large"),
         (lambda: b"a;b\n" * 30_000, "spreadsheet_too_many_rows"),
+        (lambda: build_zip(b"<row><c><v>1</v></c></row>" * 30_000), "spreadsheet_too_many_rows"),
         (lambda: b"a;" * 101, "spreadsheet_too_many_columns"),
         (lambda: b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "spreadsheet_legacy_format"),
         (lambda: build_zip(b"<worksheet/>"), "spreadsheet_damaged"),
