@@ -138,5 +138,6 @@ test('the balance splits the open own share of one source at today', () => {
   expect(getSourceBalance(ledger, SOURCE_ID, '2027-02-10')).toEqual({
     toReceiveCents: 120000,
     overdueCents: 37500,
+    hasOpenInstallments: true,
   });
 });

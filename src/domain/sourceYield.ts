@@ -35,6 +35,8 @@ export type YieldRanking = 'total' | 'hourly';
 export interface SourceBalance {
   toReceiveCents: number;
   overdueCents: number;
+  /** True also when all that is open belongs to colleagues. */
+  hasOpenInstallments: boolean;
 }
 
 function listReceiptSharesOfYear(ledger: Ledger, year: number): ReceiptShare[] {
@@ -121,5 +123,9 @@ export function getSourceBalance(
     .flatMap(getInstallmentShares);
   const overdueShares = shares.filter(share => share.installment.dueDate < today);
   const overdueCents = sumBy(overdueShares, share => share.openCents);
-  return { toReceiveCents: sumBy(shares, share => share.openCents) - overdueCents, overdueCents };
+  return {
+    toReceiveCents: sumBy(shares, share => share.openCents) - overdueCents,
+    overdueCents,
+    hasOpenInstallments: shares.length > 0,
+  };
 }
