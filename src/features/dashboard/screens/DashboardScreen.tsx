@@ -1,8 +1,19 @@
-import { useTranslation } from 'react-i18next';
-import { Header } from '../../../components/Header';
+import { LedgerGate } from '../../../components/LedgerGate';
 import { Screen } from '../../../components/Screen';
+import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
+import { useLedgerStore } from '../../../store/ledgerStore';
+import { DashboardHeader } from '../components/DashboardHeader';
+import { FirstEntryPrompt } from '../components/FirstEntryPrompt';
+import { MonthOverview } from '../components/MonthOverview';
 
 export function DashboardScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('tabs.dashboard')} leading={null} />} />;
+  const refreshControl = useSyncRefreshControl();
+  const hasEntries = useLedgerStore(state => state.ledger.entries.size > 0);
+  return (
+    <Screen header={<DashboardHeader />} refreshControl={refreshControl}>
+      <LedgerGate skeletonHeights={[118, 92, 88, 200]}>
+        {hasEntries ? <MonthOverview /> : <FirstEntryPrompt />}
+      </LedgerGate>
+    </Screen>
+  );
 }
