@@ -1,5 +1,5 @@
 import { buildEntry, buildSource } from '../../test/builders';
-import { getCalendarWeeks, summarizeCalendarMonth } from './calendarMonth';
+import { getCalendarWeeks, getInitialDate, summarizeCalendarMonth } from './calendarMonth';
 import { createLedger } from './ledger';
 
 const NIGHT = { startTime: '19:00', endTime: '07:00', endDayOffset: 1 };
@@ -41,4 +41,17 @@ test('weeks start on Sunday and are padded with null', () => {
 
 test('a 28-day February that starts on Sunday has four weeks', () => {
   expect(getCalendarWeeks('2026-02')).toHaveLength(4);
+});
+
+test.each([
+  ['2027-01', '2027-01-11'],
+  ['2027-02', '2027-02-09'],
+  ['2027-03', '2027-03-01'],
+])('on Jan 11, month %s opens on %s', (month, expectedDate) => {
+  const entries = ['2027-01-05', '2027-02-20', '2027-02-09'].map(serviceDate =>
+    buildEntry({ serviceDate }),
+  );
+  expect(getInitialDate(createLedger([buildSource()], entries), month, '2027-01-11')).toBe(
+    expectedDate,
+  );
 });

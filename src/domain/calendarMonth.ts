@@ -37,3 +37,12 @@ export function getCalendarWeeks(month: Month): (CalendarDate | null)[][] {
     ),
   );
 }
+
+/** Returns the day to select on opening `month`: today, or else its first day with an entry. */
+export function getInitialDate(ledger: Ledger, month: Month, today: CalendarDate): CalendarDate {
+  if (today.startsWith(month)) {
+    return today;
+  }
+  const dates = getIndexedEntries(ledger.byServiceMonth, month).map(entry => entry.serviceDate);
+  return dates.sort()[0] ?? `${month}-01`;
+}
