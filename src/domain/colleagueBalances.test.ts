@@ -1,5 +1,5 @@
 import { buildEntry, buildPayout, buildReceipt, buildSource } from '../../test/builders';
-import { createPayoutsPaidChange, listColleagueBalances } from './colleagueBalances';
+import { createPayoutsPaidChanges, listColleagueBalances } from './colleagueBalances';
 import { createLedger } from './ledger';
 import type { Entry } from './types';
 
@@ -37,18 +37,16 @@ test.each([
   expect(balance.payouts[0].payerStatus).toBe(expectedStatus);
 });
 
-test('paying a balance is one change over all its payouts', () => {
+test('paying a balance marks each of its payouts', () => {
   const entries = [
     buildEntry({ payouts: [buildPayout()] }),
     buildEntry({ payouts: [buildPayout()] }),
   ];
   const [balance] = listBalances(...entries);
-  expect(createPayoutsPaidChange(balance.payouts, '2027-02-11')).toEqual({
-    type: 'setPayoutStatuses',
-    updates: entries.map(({ id, payouts }) => ({
-      entryId: id,
-      payoutId: payouts[0].id,
-      paidAt: '2027-02-11',
+  expect(createPayoutsPaidChanges(balance.payouts, '2027-02-11')).toEqual(
+    entries.map(({ id, payouts }) => ({
+      type: 'setPayoutStatuses',
+      updates: [{ entryId: id, payoutId: payouts[0].id, paidAt: '2027-02-11' }],
     })),
-  });
+  );
 });

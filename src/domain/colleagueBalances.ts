@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from './collections';
 import { collectIndexedEntries, type Ledger } from './ledger';
-import { findEarliestOpenInstallment, hasReceipts } from './status';
+import { createPayoutStatusChange, findEarliestOpenInstallment, hasReceipts } from './status';
 import { compareNames, compareStrings, normalizeText } from './text';
 import type { CalendarDate, Entry, LedgerChange, Payout } from './types';
 
@@ -50,17 +50,10 @@ export function listColleagueBalances(ledger: Ledger): ColleagueBalance[] {
     .sort((a, b) => b.owedCents - a.owedCents || compareNames(a.name, b.name));
 }
 
-/** Marks all of `payouts` paid in one operation. */
-export function createPayoutsPaidChange(
+/** Returns a change per payout, so that any number of them fits the limit on a request. */
+export function createPayoutsPaidChanges(
   payouts: readonly OwedPayout[],
   paidAt: CalendarDate,
-): LedgerChange {
-  return {
-    type: 'setPayoutStatuses',
-    updates: payouts.map(({ entry, payout }) => ({
-      entryId: entry.id,
-      payoutId: payout.id,
-      paidAt,
-    })),
-  };
+): LedgerChange[] {
+  return payouts.map(({ entry, payout }) => createPayoutStatusChange(entry, payout, paidAt));
 }

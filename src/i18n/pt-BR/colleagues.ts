@@ -1,3 +1,23 @@
 import type { colleagues as english } from '../en/colleagues';
 
-export const colleagues: typeof english = {};
+export const colleagues: typeof english = {
+  title: 'Colegas',
+  owed: 'A repassar a colegas',
+  colleagueCount_one: '{{count}} colega, todos os meses',
+  colleagueCount_other: '{{count}} colegas, todos os meses',
+  awaitingPayer: 'Aguardando a fonte',
+  payerStatuses: {
+    paid: 'Fonte já pagou',
+    partlyPaid: 'Fonte pagou parte',
+    unpaid: 'Fonte não pagou',
+  },
+  showMore: 'Ver mais',
+  payAll: 'Paguei os {{count}} repasses',
+  paid_one: 'Repasse marcado como pago',
+  paid_other: '{{count}} repasses marcados como pagos',
+  empty: {
+    title: 'Nada a repassar',
+    message:
+      'Ao dividir um plantão ou procedimento, inclua o repasse no lançamento. Ele fica aqui até você pagar.',
+  },
+};
