@@ -49,7 +49,7 @@ test('the mailed code resets the password and signs in', async ({ page, account 
   await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
   await page.getByRole('button', { name: 'I forgot my password' }).tap();
   await page.getByRole('button', { name: 'Send code' }).tap();
-  const [code] = (await waitForMail(account.email)).body.match(/\d{6}/);
+  const [code] = (await waitForMail(account.email)).text.match(/\d{6}/);
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
   await page.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
   await page.getByRole('button', { name: 'Save and sign in' }).tap();
