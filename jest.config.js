@@ -4,6 +4,6 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   setupFiles: ['./test/setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@gorhom|uuid)/)',
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@bugsnag|@gorhom|uuid)/)',
   ],
 };
