@@ -30,7 +30,6 @@ export function getServerEnvironment(settings: StackSettings): Record<string, st
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(settings.smtpPort),
     SMTP_SENDER: 'provento@example.com',
-    SMTP_SECURITY: 'none',
-    CORS_ORIGINS: getLocalUrl(settings.previewPort),
+    CORS_ORIGINS: JSON.stringify([getLocalUrl(settings.previewPort)]),
   };
 }

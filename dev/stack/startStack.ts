@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../paths';
 import { getLocalUrl, getServerEnvironment, type StackSettings } from './settings';
 
-const STARTUP_TIMEOUT_MS = 180_000;
+const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
 export interface Stack {
@@ -82,7 +82,7 @@ export async function startStack(settings: StackSettings, options: StackOptions)
     () => true,
     () => false,
   );
-  const isRunning = () => commands.every(command => !command.exited);
+  const isRunning = () => commands.every(command => command.state === 'started');
   const stop = async () => {
     commands.forEach(command => command.kill());
     await exited;

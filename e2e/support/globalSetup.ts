@@ -1,6 +1,13 @@
 import type { FullConfig } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
-import { createWriteStream, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  createWriteStream,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDataStores, dropDataStores } from '../../dev/stack/dataStores';
@@ -56,7 +63,7 @@ export default async function setUpStack(config: FullConfig): Promise<() => Prom
     outputStream: createWriteStream(logFile),
   }).catch((error: Error) => {
     removeRunData();
-    throw new Error(`${error.message} See ${logFile}`);
+    throw new Error(`${error.message}\n${readFileSync(logFile, 'utf8')}`);
   });
 
   publishStackSettings(settings);
