@@ -1,20 +1,13 @@
 import { isAxiosError } from 'axios';
+import type { components } from './schema';
 
-export interface FieldError {
-  /** Property names and array indexes that lead from the request body to the field. */
-  path: (string | number)[];
-  code: string;
-}
-
-interface ErrorBody {
-  code: string;
-  message: string;
-  errors: FieldError[];
-}
+/** `path` lists the property names and array indexes from the request body to the field. */
+export type FieldError = components['schemas']['FieldError'];
+type ErrorBody = components['schemas']['ErrorResponse'];
 
 /**
  * A failed API call. `code` is the server's error code, or one of the client's: `network` and
- * `timeout` (no response), `cancelled`, `session_ended` and `unexpected_response`.
+ * `timeout` (no response), `cancelled`, `session_ended`, `too_many_records` and `unexpected_response`.
  */
 export class ApiError extends Error {
   constructor(

@@ -38,7 +38,7 @@ function replayAll<Item>(
   return [...items.values()].filter(item => item !== undefined);
 }
 
-/** An entry is left out while its source is missing, as when the source is on a later page. */
+/** An entry is left out while its source is missing, as after the source's creation is discarded. */
 export function projectLedger(cache: ServerCache, outbox: Outbox): Ledger {
   const entries = replayAll(cache.entries, outbox, replayOnEntry);
   const sources = replayAll(cache.sources, outbox, (source, operations) =>

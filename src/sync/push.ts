@@ -72,7 +72,7 @@ export async function pushBatch(api: ApiClient, batch: QueuedOperation[]): Promi
   while (remaining.length > 0) {
     const operations = remaining.map(queued => queued.operation);
     try {
-      await pushOperations(api, operations);
+      await pushOperations(api, { operations });
       return { ...result, acceptedIds: operations.map(operation => operation.id) };
     } catch (error) {
       if (!isRefusal(error)) {

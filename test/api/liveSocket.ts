@@ -18,6 +18,7 @@ export function createLiveSocketClass(database: Database) {
       const user = database.usersById.get(database.userIdsByToken.get(token) ?? '');
       if (user) {
         this.listeners = user.liveListeners.add(this.receive);
+        this.receive();
       } else {
         this.close();
       }

@@ -1,18 +1,9 @@
 import { TRANSFER_TIMEOUT_MS, type ApiClient } from '../client';
+import type { components } from '../schema';
 
-export interface Account {
-  id: string;
-  email: string;
-  displayName: string | null;
-  cpf: string | null;
-  referralCode: string;
-  createdAt: string;
-}
-export interface AccountUpdate {
-  displayName: string;
-  cpf: string | null;
-}
-export type AccountExport = Record<string, unknown>;
+export type Account = components['schemas']['Account'];
+export type AccountUpdate = components['schemas']['AccountUpdate'];
+export type AccountExport = components['schemas']['AccountExport'];
 
 export async function getAccount(api: ApiClient): Promise<Account> {
   return (await api.get<Account>('/account')).data;

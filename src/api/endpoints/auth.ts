@@ -1,30 +1,12 @@
-import type { Language } from '../../domain/language';
 import type { ApiClient } from '../client';
-import type { Account } from './account';
+import type { components } from '../schema';
 
-export interface AuthSession {
-  token: string;
-  account: Account;
-}
-export interface SignInRequest {
-  email: string;
-  password: string;
-}
-export interface SignUpRequest extends SignInRequest {
-  language: Language;
-  referralCode?: string | null;
-}
-export interface PasswordResetRequest {
-  email: string;
-  language: Language;
-}
-export interface PasswordResetConfirmation extends SignInRequest {
-  code: string;
-}
-export interface PasswordChange {
-  currentPassword: string;
-  newPassword: string;
-}
+export type AuthSession = components['schemas']['SessionResponse'];
+export type SignUpRequest = components['schemas']['SignUpRequest'];
+export type SignInRequest = components['schemas']['SignInRequest'];
+export type PasswordResetRequest = components['schemas']['PasswordResetRequest'];
+export type PasswordResetConfirmation = components['schemas']['PasswordResetConfirmation'];
+export type PasswordChange = components['schemas']['PasswordChangeRequest'];
 
 export async function signUp(api: ApiClient, body: SignUpRequest): Promise<AuthSession> {
   return (await api.post<AuthSession>('/auth/sign-up', body)).data;

@@ -1,23 +1,15 @@
 import { MAX_RECORDS_PER_REQUEST } from '../../domain/limits';
-import type { Entry, Source } from '../../domain/types';
-import type { Operation } from '../../sync/operations';
 import type { ApiClient } from '../client';
+import type { components } from '../schema';
 
-/** A full page takes this long on a weak mobile signal. */
+/** Leaves time for a full page on a weak mobile signal. */
 const SYNC_TIMEOUT_MS = 30_000;
 
-export interface PullPage {
-  sources: Source[];
-  entries: Entry[];
-  deletedSourceIds: string[];
-  deletedEntryIds: string[];
-  cursor: number;
-  hasMore: boolean;
-  serverTime: number;
-}
+export type PullPage = components['schemas']['PullResponse'];
+export type PushRequest = components['schemas']['PushRequest'];
 
-export async function pushOperations(api: ApiClient, operations: Operation[]): Promise<void> {
-  await api.post('/sync/push', { operations }, { timeout: SYNC_TIMEOUT_MS });
+export async function pushOperations(api: ApiClient, body: PushRequest): Promise<void> {
+  await api.post('/sync/push', body, { timeout: SYNC_TIMEOUT_MS });
 }
 
 export async function pullChanges(api: ApiClient, cursor: number): Promise<PullPage> {

@@ -1,12 +1,9 @@
+import type { PushRequest } from '../../../src/api/endpoints/sync';
 import { MAX_RECORDS_PER_REQUEST } from '../../../src/domain/limits';
-import { getRecordIds, type Operation } from '../../../src/sync/operations';
+import { getRecordIds } from '../../../src/sync/operations';
 import { createFieldError, HttpError, type AuthenticatedRequest, type Route } from '../types';
 
-function pushOperations({
-  database,
-  user,
-  body,
-}: AuthenticatedRequest<{ operations: Operation[] }>) {
+function pushOperations({ database, user, body }: AuthenticatedRequest<PushRequest>) {
   if (body.operations.flatMap(getRecordIds).length > MAX_RECORDS_PER_REQUEST) {
     throw createFieldError('operations', 'too_long');
   }
