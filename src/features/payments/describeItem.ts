@@ -1,12 +1,13 @@
 import type { PaymentItem } from '../../domain/payment';
 import { i18n } from '../../i18n';
+import { formatShiftTimes } from '../entries/formatShiftTimes';
 
 /** Returns what tells an item from others of its day, such as its times or installment number. */
 export function listItemDetails({ entry, installment }: PaymentItem): string[] {
   const total = entry.installments.length;
   return [
-    entry.startTime && `${entry.startTime}–${entry.endTime}`,
-    total > 1 && i18n.t('payments:installmentOf', { number: installment.number, total }),
+    formatShiftTimes(entry),
+    total > 1 && i18n.t('entries:installmentPosition', { number: installment.number, total }),
   ].filter(detail => typeof detail === 'string');
 }
 

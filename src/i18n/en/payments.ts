@@ -1,10 +1,6 @@
 export const payments = {
   recordPayment: 'Record a payment',
   showMore: 'Show {{count}} more',
-  dueOn: 'Due {{date}}',
-  daysLate_one: '{{count}} day late',
-  daysLate_other: '{{count}} days late',
-  installmentOf: 'installment {{number}} of {{total}}',
   deductions: {
     irrfCents: 'IRRF',
     inssCents: 'INSS',

@@ -3,10 +3,6 @@ import type { payments as english } from '../en/payments';
 export const payments: typeof english = {
   recordPayment: 'Dar baixa',
   showMore: 'Mostrar mais {{count}}',
-  dueOn: 'Vence {{date}}',
-  daysLate_one: '{{count}} dia de atraso',
-  daysLate_other: '{{count}} dias de atraso',
-  installmentOf: 'parcela {{number}} de {{total}}',
   deductions: {
     irrfCents: 'IRRF',
     inssCents: 'INSS',

@@ -7,8 +7,8 @@ import type { DueItem } from '../../../domain/dueItems';
 import { sumOpenCents } from '../../../domain/openItems';
 import { getOpenCents } from '../../../domain/receipts';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { InstallmentBadge } from '../../entries/components/StatusBadge';
 import { getItemTitle, listItemDetails } from '../describeItem';
-import { DueBadge } from './DueBadge';
 import { PagedListCard } from './PagedListCard';
 
 interface ItemChecklistProps {
@@ -41,7 +41,7 @@ export function ItemChecklist({ items, selectedItems, onChange }: ItemChecklistP
         trailing={
           <>
             <Money cents={getOpenCents(item.installment)} />
-            <DueBadge dueDate={item.installment.dueDate} />
+            <InstallmentBadge installment={item.installment} />
           </>
         }
         onPress={() =>

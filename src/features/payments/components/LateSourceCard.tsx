@@ -15,9 +15,9 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useSessionStore } from '../../../store/sessionStore';
 import { spacing } from '../../../theme';
+import { InstallmentBadge } from '../../entries/components/StatusBadge';
 import { getItemTitle, listItemDetails } from '../describeItem';
 import { createLateMessage } from '../lateMessage';
-import { DueBadge } from './DueBadge';
 import { PagedListCard } from './PagedListCard';
 
 const INITIAL_ITEM_COUNT = 4;
@@ -49,7 +49,7 @@ export function LateSourceCard({ group }: { group: SourceItems }) {
         trailing={
           <>
             <Money cents={cents} />
-            <DueBadge dueDate={installment.dueDate} />
+            <InstallmentBadge installment={installment} />
           </>
         }
         onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id })}
