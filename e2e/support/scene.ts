@@ -1,9 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { test, type Fixtures, type Options } from './fixtures';
-import { findScreenProblems, ICON_SELECTOR } from './screenAudit';
+import { findScreenProblems } from './screenAudit';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
+/** Icons and tab labels turn off `allowFontScaling`. */
+const UNSCALED_TEXT = '[style*="MaterialDesignIcons"], [role="tablist"]';
 const SETTLE_INTERVAL_MS = 200;
 const MAX_SETTLE_ATTEMPTS = 8;
 
@@ -26,14 +28,14 @@ const sceneTest = test.extend<Omit<SceneOptions, keyof Options>>({
 async function emulatePhone(page: Page, textScale: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-  // Like a phone's font scale, this enlarges text and line height but not icons or boxes.
+  // Like a phone's font scale, this enlarges text and line height but not boxes.
   await page.addInitScript(
     css => {
       const styleSheet = new CSSStyleSheet();
       styleSheet.replaceSync(css);
       document.adoptedStyleSheets.push(styleSheet);
     },
-    `body { text-size-adjust: ${textScale * 100}% } ${ICON_SELECTOR} { text-size-adjust: none }`,
+    `body { text-size-adjust: ${textScale * 100}% } ${UNSCALED_TEXT} { text-size-adjust: none }`,
   );
 }
 
