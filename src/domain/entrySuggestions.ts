@@ -3,6 +3,7 @@ import type { Ledger } from './ledger';
 import {
   createShiftTimesFromDuration,
   DAY_SHIFT_START,
+  DEFAULT_SHIFT_MINUTES,
   getShiftTimes,
   type ShiftTimes,
 } from './shifts';
@@ -11,7 +12,6 @@ import type { Entry, Source } from './types';
 
 /** The number of a source's latest shifts that decide its usual times. */
 const RECENT_SHIFT_COUNT = 10;
-const DEFAULT_SHIFT_MINUTES = 720;
 
 function compareNewestFirst(first: Entry, second: Entry): number {
   return (

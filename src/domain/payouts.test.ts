@@ -5,6 +5,7 @@ import {
   getOwedToColleaguesCents,
   getPayoutTotalCents,
   listColleagueNames,
+  suggestColleagueNames,
 } from './payouts';
 
 test('a percent payout follows the gross only until it is paid', () => {
@@ -34,4 +35,8 @@ test('the amount owed to colleagues is every unpaid payout of any month', () => 
 test('colleague names are distinct regardless of case and accents, most frequent first', () => {
   const payouts = ['Ana', 'João', 'JOAO'].map(colleagueName => buildPayout({ colleagueName }));
   expect(listColleagueNames(createLedger([], [buildEntry({ payouts })]))).toEqual(['João', 'Ana']);
+});
+
+test('suggestions match part of a name regardless of case and accents', () => {
+  expect(suggestColleagueNames(['Dra. Ana', 'Dr. João'], 'JOA', 3)).toEqual(['Dr. João']);
 });

@@ -57,3 +57,9 @@ export function listColleagueNames(ledger: Ledger): string[] {
     .sort((first, second) => second.length - first.length)
     .map(spellings => spellings[0]);
 }
+
+/** Returns up to `count` of `names` that contain `text`, apart from `text` itself. */
+export function suggestColleagueNames(names: string[], text: string, count: number): string[] {
+  const key = normalizeText(text);
+  return names.filter(name => name !== text && normalizeText(name).includes(key)).slice(0, count);
+}

@@ -1,5 +1,6 @@
 import { buildEntry, buildSource } from '../../test/builders';
 import {
+  changeEndTime,
   createShiftTimes,
   createShiftTimesFromDuration,
   getShiftMinutes,
@@ -20,6 +21,15 @@ test('36 hours from 19:00 end two days later', () => {
     endTime: '07:00',
     endDayOffset: 2,
   });
+});
+
+test.each([
+  [720, '13:00', 360],
+  [2160, '13:00', 1800],
+  [2160, '20:00', 780],
+])('a shift of %d minutes from 07:00 moved to end at %s lasts %d', (minutes, end, expected) => {
+  const times = changeEndTime(createShiftTimesFromDuration('07:00', minutes), end);
+  expect(getShiftMinutes(times)).toBe(expected);
 });
 
 test('an entry without times has no duration', () => {

@@ -1,9 +1,11 @@
 import { isWeekend, padTwoDigits } from './dates';
+import { MAX_SHIFT_MINUTES } from './limits';
 import { scaleCents } from './money';
 import type { CalendarDate, ClockTime, Entry, Source } from './types';
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const DEFAULT_SHIFT_MINUTES = 12 * MINUTES_PER_HOUR;
 export const DAY_SHIFT_START: ClockTime = '07:00';
 export const NIGHT_SHIFT_START: ClockTime = '19:00';
 /** A shift that starts at or after this time earns the night value. */
@@ -52,6 +54,15 @@ export function getShiftMinutes({ startTime, endTime, endDayOffset }: TimeFields
     return 0;
   }
   return endDayOffset * MINUTES_PER_DAY + toMinutes(endTime) - toMinutes(startTime);
+}
+
+/** Replaces the end time. A shift of more than a day stays one if the new end allows it. */
+export function changeEndTime(times: ShiftTimes, endTime: ClockTime): ShiftTimes {
+  const shorter = createShiftTimes(times.startTime, endTime);
+  const longer = { ...shorter, endDayOffset: shorter.endDayOffset + 1 };
+  const isLonger =
+    getShiftMinutes(times) > MINUTES_PER_DAY && getShiftMinutes(longer) <= MAX_SHIFT_MINUTES;
+  return isLonger ? longer : shorter;
 }
 
 export function isNightShift({ startTime }: Pick<Entry, 'startTime'>): boolean {

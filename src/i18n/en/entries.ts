@@ -64,9 +64,7 @@ export const entries = {
     caption: 'your share due in the month',
     earlierTitle: 'Before {{month}}',
     earlierCaption: 'your share still overdue',
-    section: 'By due date',
-    count_one: '{{count}} installment',
-    count_other: '{{count}} installments',
+    section: 'Due on {{date}}',
     emptyTitle: 'Nothing here',
     empty: {
       received: 'No installment due in this month has been received yet.',
@@ -81,7 +79,6 @@ export const entries = {
     captionAfterWriteOff: 'Yours, after {{amount}} written off',
     payouts: 'Payouts',
     series: 'Part of a series',
-    received: 'Received',
     receivedOn: 'Received on {{date}}',
     net: 'Net {{amount}}',
     stillOwed: '{{amount}} still owed',

@@ -66,9 +66,7 @@ export const entries: typeof english = {
     caption: 'sua parte com vencimento no mês',
     earlierTitle: 'Antes de {{month}}',
     earlierCaption: 'sua parte ainda em atraso',
-    section: 'Por vencimento',
-    count_one: '{{count}} parcela',
-    count_other: '{{count}} parcelas',
+    section: 'Vencimento em {{date}}',
     emptyTitle: 'Nada por aqui',
     empty: {
       received: 'Nenhuma parcela com vencimento neste mês foi recebida ainda.',
@@ -83,7 +81,6 @@ export const entries: typeof english = {
     captionAfterWriteOff: 'sua parte, após glosa de {{amount}}',
     payouts: 'Repasses',
     series: 'Faz parte de uma série',
-    received: 'Recebida',
     receivedOn: 'Recebida em {{date}}',
     net: 'Líquido de {{amount}}',
     stillOwed: 'Faltam {{amount}}',

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { getSource } from '../../../domain/ledger';
+import { findOverlappingShifts } from '../../../domain/overlaps';
+import { listOccurrences } from '../../../domain/recurrence';
+import { useLedger } from '../../../store/ledgerStore';
+import { formatShiftTimes } from '../formatShiftTimes';
+import { useShortDate } from '../hooks/useShortDate';
+import type { EntryFormState } from './useEntryForm';
+
+/** Warns when the shift, or any of its repeats, overlaps a saved one. */
+export function OverlapWarning({ state }: { state: EntryFormState }) {
+  const { type, serviceDate, times, repeat } = state.values;
+  const { t } = useTranslation('entries');
+  const formatShortDate = useShortDate();
+  const ledger = useLedger();
+  if (type !== 'shift') {
+    return null;
+  }
+  const dates = repeat ? listOccurrences(repeat, serviceDate) : [serviceDate];
+  const overlaps = new Set(
+    dates.flatMap(date =>
+      findOverlappingShifts(ledger, { serviceDate: date, times }, state.entry?.id),
+    ),
+  );
+  const [first] = overlaps;
+  return first ? (
+    <Banner
+      tone="warning"
+      icon="calendar-alert"
+      title={t('form.overlapTitle', { count: overlaps.size })}
+      message={t('form.overlapMessage', {
+        source: getSource(ledger, first.sourceId).name,
+        date: formatShortDate(first.serviceDate),
+        times: formatShiftTimes(first),
+      })}
+    />
+  ) : null;
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { validateDraft } from '../../../domain/entryValidation';
+import { listOccurrences } from '../../../domain/recurrence';
+import {
+  createSeries,
+  type PendingEntry,
+  planSeries,
+  planSeriesEdit,
+  resolveEntry,
+} from '../../../domain/series';
+import type { Entry } from '../../../domain/types';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useLedger } from '../../../store/ledgerStore';
+import type { SeriesScope } from '../components/SeriesScopeSheet';
+import type { EntryFormState } from './useEntryForm';
+
+/** Returns the function that saves a valid form and closes it. Until then, leaving asks first. */
+export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Promise<void> {
+  const { form, values, draft, source, entry } = state;
+  const { t } = useTranslation('entries');
+  const { formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const ledger = useLedger();
+  const saveChanges = useSaveChanges();
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  function planEntries(scope: SeriesScope): PendingEntry[] {
+    if (values.repeat && source) {
+      return planSeries(
+        { draft, entry },
+        source,
+        listOccurrences(values.repeat, draft.serviceDate),
+      );
+    }
+    return entry && scope === 'following'
+      ? planSeriesEdit(ledger, entry, draft)
+      : [{ draft, entry }];
+  }
+
+  /** Each entry of a series has its own amount, so one can be invalid although the form is valid. */
+  function describeFirstError(plan: PendingEntry[]): string | undefined {
+    for (const pending of plan) {
+      const [error] = validateDraft(pending.draft, pending.entry);
+      if (error) {
+        const date = formatDate(pending.draft.serviceDate);
+        return t('series.invalidEntry', { date, message: t(`errors.${error}`) });
+      }
+    }
+  }
+
+  return async function saveEntry(scope) {
+    const plan = planEntries(scope);
+    const message = describeFirstError(plan);
+    if (message) {
+      form.setError('root', { message });
+      return;
+    }
+    const entries: Entry[] = values.repeat ? createSeries(plan) : plan.map(resolveEntry);
+    const isSaved = await saveChanges(
+      entries.map(saved => ({ type: 'upsertEntry', entry: saved })),
+      { message: t('toasts.saved', { count: entries.length }), canUndo: entries.length > 1 },
+    );
+    if (isSaved) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  };
+}
