@@ -1,0 +1,1 @@
+"""Stage 1: an image or PDF becomes pages of positioned words. Only the worker imports this."""

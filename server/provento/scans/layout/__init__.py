@@ -1,0 +1,1 @@
+"""Stage 2: positioned words become rows, cells and typed tokens."""

@@ -1,0 +1,1 @@
+"""How Brazilian schedules write dates, hours, amounts and names. Patterns match folded text."""

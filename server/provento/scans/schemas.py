@@ -1,0 +1,31 @@
+from typing import Literal
+from uuid import UUID
+
+from provento.scans.failures import ScanErrorCode
+from provento.schemas import CalendarDate, ClockTime, Name, PositiveCents, Schema
+
+ScanStatus = Literal["uploading", "reading", "ready", "failed"]
+
+
+class ProposedShift(Schema):
+    """`date` is the start day. A 24-hour shift has equal times; both are null if none is given."""
+
+    date: CalendarDate
+    start: ClockTime | None
+    end: ClockTime | None
+    source_text: str
+    value_cents: PositiveCents | None
+
+
+class ScanJob(Schema):
+    """`candidateNames` is filled when the job is ready and the name was absent or ambiguous."""
+
+    id: UUID
+    status: ScanStatus
+    proposals: list[ProposedShift]
+    candidate_names: list[str]
+    error: ScanErrorCode | None
+
+
+class ScanNameUpdate(Schema):
+    name: Name

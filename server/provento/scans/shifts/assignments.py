@@ -1,0 +1,86 @@
+"""Lists everyone's shifts. One rule serves every layout: a name, its date and its period."""
+
+import re
+from collections.abc import Iterator, Sequence
+from datetime import date
+
+from provento.scans.layout.date_columns import split_by_date_columns
+from provento.scans.layout.date_rows import split_by_date_rows
+from provento.scans.layout.days import Day
+from provento.scans.layout.sheet import Sheet, build_sheet
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.notation import vocabulary
+from provento.scans.notation.amounts import is_explicit_amount, parse_cents
+from provento.scans.page import Page
+from provento.scans.shifts.assignment import Assignment
+from provento.scans.shifts.headings import Headings, has_title
+from provento.scans.shifts.periods import combine_periods, find_period_tokens
+from provento.scans.shifts.personal_lists import is_personal_list, list_personal_assignments
+
+
+def list_assignments(pages: Sequence[Page], reference_date: date) -> list[Assignment]:
+    sheet = build_sheet(pages)
+    days = split_by_date_columns(sheet, reference_date) or split_by_date_rows(sheet, reference_date)
+    if not days:
+        return []
+    headings = Headings(sheet, days)
+    coded = [assignment for day in days for assignment in _list_coded(day, headings)]
+    name_count = sum(len(select_tokens(day.tokens, Kind.NAME)) for day in days)
+    if len({assignment.name for assignment in coded}) > 1 and len(coded) > name_count:
+        assignments = coded
+    elif is_personal_list(days, headings):
+        assignments = list_personal_assignments(days, headings, sheet)
+    else:
+        assignments = [item for day in days for item in _list_named(day, headings, sheet)]
+        # Where a roster gives periods, text without one is a note that strayed into the table.
+        timed = [assignment for assignment in assignments if assignment.hours]
+        assignments = timed if len(timed) > len(assignments) / 2 else assignments
+
+    # Receipts and statements have dates too, but neither several periods nor a schedule's words.
+    has_periods = sum(assignment.hours is not None for assignment in assignments) > 1
+    labels = select_tokens(sheet.tokens, Kind.LABEL)
+    has_keyword = any(re.fullmatch(vocabulary.SCHEDULE_PATTERN, label.folded) for label in labels)
+    has_source = any(assignment.hours and assignment.source_text for assignment in assignments)
+    has_institution = has_source and select_tokens(sheet.tokens, Kind.INSTITUTION)
+    return assignments if has_periods or has_keyword or has_institution else []
+
+
+def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignment]:
+    """Read cells that hold names, under a date and a period."""
+    for name in select_tokens(day.tokens, Kind.NAME):
+        row = [token for token in day.tokens if token.row_index == name.row_index]
+        institutions = select_tokens(row, Kind.INSTITUTION) or day.headers.find_headers(
+            name, Kind.INSTITUTION
+        )
+        source_text = institutions[0].text if institutions else headings.find_source_text(day)
+        periods = find_period_tokens(name, day, sheet)
+        value_cents = _find_value(row)
+        if not periods:
+            yield Assignment(name.text, day.date, None, source_text, value_cents)
+        for hours in combine_periods(periods):
+            yield Assignment(name.text, day.date, hours, source_text, value_cents)
+            value_cents = None
+
+
+def _list_coded(day: Day, headings: Headings) -> Iterator[Assignment]:
+    """Read cells that hold codes, hours or a mark, under a date and a name."""
+    for token in select_tokens(day.tokens, Kind.MARK, *PERIOD_KINDS):
+        names = day.headers.find_headers(token, Kind.NAME)
+        if not names:
+            continue
+        name = max(names, key=has_title)
+        source_text = headings.find_source_text(day)
+        is_mark = token.kind is Kind.MARK
+        periods = day.headers.find_headers(token, *PERIOD_KINDS) if is_mark else [token]
+        if not periods:
+            yield Assignment(name.text, day.date, None, source_text)
+        for hours in combine_periods(periods):
+            yield Assignment(name.text, day.date, hours, source_text)
+
+
+def _find_value(row: list[Token]) -> int | None:
+    amounts = [
+        token for token in select_tokens(row, Kind.AMOUNT) if is_explicit_amount(token.folded)
+    ]
+    is_unambiguous = len(amounts) == 1 and len(select_tokens(row, Kind.NAME)) == 1
+    return parse_cents(amounts[0].folded) if is_unambiguous else None

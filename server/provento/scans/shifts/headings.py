@@ -1,0 +1,80 @@
+"""What the text around a table says: its hospital, and whose schedule it is."""
+
+import re
+
+from provento.scans.layout.days import Day
+from provento.scans.layout.sheet import Sheet
+from provento.scans.layout.tokens import Kind, Token, select_tokens
+from provento.scans.notation import vocabulary
+
+MAX_OWNER_ROW_DISTANCE = 4
+
+
+class Headings:
+    def __init__(self, sheet: Sheet, days: list[Day]) -> None:
+        self._sheet = sheet
+        self._first_row_index = min(day.row_index for day in days)
+        dated = {token for day in days for token in day.tokens}
+        self._above = [
+            token
+            for row in sheet.rows[: self._first_row_index]
+            for token in row
+            if token not in dated
+        ]
+        dated_rows = {day.row_index for day in days}
+        self._institutions = [
+            token
+            for token in select_tokens(sheet.tokens, Kind.INSTITUTION)
+            if token.row_index not in dated_rows
+            and (token not in dated or select_tokens(self._above, Kind.INSTITUTION))
+        ]
+
+    def is_heading(self, token: Token) -> bool:
+        return token in self._institutions
+
+    def mentions(self, pattern: str) -> bool:
+        """Tell whether a label above the first date matches `pattern`."""
+        return any(re.search(pattern, t.folded) for t in select_tokens(self._above, Kind.LABEL))
+
+    def find_source_text(self, day: Day) -> str:
+        """Return the institution that heads `day`; a hospital outranks its own departments."""
+        above = [token for token in self._institutions if token.row_index < day.row_index]
+        titles = [token for token in above if token.row_index < self._first_row_index]
+        if above and above == titles:
+            above.sort(key=lambda t: bool(re.match(vocabulary.MAJOR_INSTITUTION_PATTERN, t.folded)))
+        return next((t.text for t in (*above[-1:], *self._institutions, *self._find_title())), "")
+
+    def find_owner_name(self) -> str | None:
+        """Return the titled name that heads a personal table, as opposed to a chat's contact."""
+        if not self.mentions(r"^(?:data|dia)$"):
+            return None
+        return next(
+            (
+                token.text
+                for token in reversed(select_tokens(self._above, Kind.NAME))
+                if has_title(token)
+                and self._first_row_index - token.row_index <= MAX_OWNER_ROW_DISTANCE
+            ),
+            None,
+        )
+
+    def _find_title(self) -> list[Token]:
+        """Return capitalized text on or beside the title line: a hospital without a keyword."""
+        title_rows = [
+            token.row_index
+            for token in self._above
+            if re.fullmatch(vocabulary.SCHEDULE_PATTERN, token.folded)
+        ]
+        return [
+            token
+            for token in select_tokens(self._above, Kind.NAME)
+            if title_rows
+            and abs(token.row_index - title_rows[0]) <= 1
+            and token.text[0].isupper()
+            and " " in token.text
+            and not has_title(token)
+        ]
+
+
+def has_title(name: Token) -> bool:
+    return bool(re.match(vocabulary.TITLE_PATTERN, name.folded))

@@ -1,0 +1,91 @@
+"""Lists and messages with one person's shifts, where the text beside a date is a hospital."""
+
+import re
+from collections.abc import Iterator
+
+from provento.scans.layout.days import Day
+from provento.scans.layout.row_labels import group_by_row
+from provento.scans.layout.sheet import Sheet
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.notation import vocabulary
+from provento.scans.notation.amounts import is_explicit_amount, parse_cents
+from provento.scans.shifts.assignment import Assignment
+from provento.scans.shifts.headings import Headings, has_title
+from provento.scans.shifts.periods import combine_periods, find_title_periods
+
+# Hospitals named after a saint or by an acronym, which no person is.
+_UNMARKED_INSTITUTION = re.compile(r"(?i:s[aã]o|sant[ao]|st[ao]\.?) |H[B-DF-HJ-NP-Z][A-Z]{0,3}$")
+
+
+def is_personal_list(days: list[Day], headings: Headings) -> bool:
+    """Tell a personal list from a roster. In doubt it is a roster, which proposes no shift."""
+    names = [select_tokens(day.tokens, Kind.NAME) for day in days if day.tokens]
+    named_count = sum(map(bool, names))
+    if sum(any(map(has_title, day_names)) for day_names in names) > len(names) / 3:
+        return False
+    if named_count <= len(names) * 0.6:
+        return True
+    if headings.mentions(vocabulary.PERSONAL_HEADING_PATTERN):
+        return True
+    texts = [name.text for day_names in names for name in day_names]
+    if len(texts) > 1.5 * named_count or headings.mentions(r"^(?:nome|plantonista)s?$"):
+        return False
+    has_institutions = any(
+        select_tokens(day.tokens, Kind.INSTITUTION) and not select_tokens(day.tokens, Kind.NAME)
+        for day in days
+    )
+    has_source_column = headings.mentions(vocabulary.SOURCE_COLUMN_PATTERN)
+    has_person_column = headings.mentions(vocabulary.PERSON_COLUMN_PATTERN)
+    return (
+        has_institutions
+        or (has_source_column and not has_person_column)
+        or any(map(_UNMARKED_INSTITUTION.match, texts))
+    )
+
+
+def list_personal_assignments(
+    days: list[Day], headings: Headings, sheet: Sheet
+) -> list[Assignment]:
+    has_periods = any(select_tokens(day.tokens, *PERIOD_KINDS) for day in days)
+    return [
+        assignment
+        for day in days
+        # Among dates with periods, a date with nothing beside it is a timestamp or a free day.
+        if not has_periods or select_tokens(day.tokens, Kind.INSTITUTION, Kind.MARK, *PERIOD_KINDS)
+        for assignment in _list_day_assignments(day, headings, sheet)
+    ]
+
+
+def _list_day_assignments(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignment]:
+    owner_name = headings.find_owner_name()
+    for record in _split_records([t for t in day.tokens if not headings.is_heading(t)]):
+        sources = select_tokens(record, Kind.INSTITUTION) or [
+            name for name in select_tokens(record, Kind.NAME) if not has_title(name)
+        ]
+        source_text = sources[0].text if sources else headings.find_source_text(day)
+        amounts = select_tokens(record, Kind.AMOUNT)
+        amounts.sort(key=lambda amount: is_explicit_amount(amount.folded))
+        value_cents = parse_cents(amounts[-1].folded) if amounts else None
+        periods = (
+            select_tokens(record, *PERIOD_KINDS)
+            or [p for token in record for p in day.headers.find_headers(token, *PERIOD_KINDS)]
+            or find_title_periods(day, sheet)
+        )
+        if not periods:
+            yield Assignment(owner_name, day.date, None, source_text, value_cents)
+        for hours in combine_periods(periods):
+            yield Assignment(owner_name, day.date, hours, source_text, value_cents)
+            value_cents = None
+
+
+def _split_records(tokens: list[Token]) -> list[list[Token]]:
+    """Split a day's lines into shifts: one may wrap over lines, and a day may have several."""
+    records: list[list[Token]] = [[]]
+    for line in group_by_row(tokens):
+        if any(
+            select_tokens(line, *kinds) and select_tokens(records[-1], *kinds)
+            for kinds in (PERIOD_KINDS, (Kind.INSTITUTION,))
+        ):
+            records.append([])
+        records[-1] += line
+    return records
