@@ -41,7 +41,8 @@ export async function seedLedger(
   ].map(change => ({ ...change, id: createUuid(), timestamp }));
 
   while (operations.length > 0) {
-    await pushOperations(api, operations.splice(0, MAX_RECORDS_PER_REQUEST)).catch(error => {
+    const batch = operations.splice(0, MAX_RECORDS_PER_REQUEST);
+    await pushOperations(api, { operations: batch }).catch(error => {
       const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
       throw new Error(`Seeding failed: ${error.message} ${JSON.stringify(fieldErrors)}`);
     });
