@@ -1,3 +1,4 @@
+import { deleteAccount } from '../../src/api/endpoints/account';
 import { ApiError } from '../../src/api/errors';
 import { toCalendarDate } from '../../src/domain/dates';
 import { buildDemoLedger } from './demoLedger';
@@ -13,7 +14,11 @@ function isEmailTaken(error: unknown): boolean {
 export async function ensureDemoAccount(apiUrl: string): Promise<void> {
   try {
     const api = await registerAccount(apiUrl, DEMO_CREDENTIALS);
-    await seedLedger(api, buildDemoLedger(toCalendarDate(new Date())));
+    await seedLedger(api, buildDemoLedger(toCalendarDate(new Date()))).catch(async error => {
+      // Otherwise the next start would find the account and leave it empty.
+      await deleteAccount(api);
+      throw error;
+    });
   } catch (error) {
     if (!isEmailTaken(error)) {
       throw error;
