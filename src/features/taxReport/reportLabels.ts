@@ -1,4 +1,3 @@
-import type { PaymentDeadline } from '../../domain/dueDates';
 import type { IncomeCategory } from '../../domain/types';
 import { i18n } from '../../i18n';
 
@@ -14,17 +13,4 @@ export const SERVICE_FIELDS = ['grossCents', 'payoutCents', 'ownCents'] as const
 
 export function formatCategory(category: IncomeCategory | null): string {
   return category ? i18n.t(`incomeCategories.${category}`) : i18n.t('taxReport:noCategory');
-}
-
-export function formatDeadline(deadline: PaymentDeadline): string {
-  const { deadlineRule, deadlineValue, deadlineMonthOffset } = deadline;
-  if (deadlineRule !== 'daysAfter') {
-    return i18n.t(`taxReport:deadline.${deadlineRule}`, {
-      day: deadlineValue,
-      count: deadlineMonthOffset,
-    });
-  }
-  return deadlineValue === 0
-    ? i18n.t('taxReport:deadline.sameDay')
-    : i18n.t('taxReport:deadline.daysAfter', { count: deadlineValue });
 }

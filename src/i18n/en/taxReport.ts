@@ -68,15 +68,6 @@ export const taxReport = {
     all: 'All colleagues',
     empty: 'No payout was paid in this year.',
   },
-  deadline: {
-    sameDay: 'On the day',
-    daysAfter_one: '{{count}} day after',
-    daysAfter_other: '{{count}} days after',
-    dayOfNextMonth_one: 'Day {{day}} of the next month',
-    dayOfNextMonth_other: 'Day {{day}}, {{count}} months later',
-    businessDayOfNextMonth_one: 'Business day {{day}} of the next month',
-    businessDayOfNextMonth_other: 'Business day {{day}}, {{count}} months later',
-  },
   export: {
     csv: 'Export CSV',
     pdf: 'Export PDF',

@@ -2,7 +2,7 @@ import type { taxReport as english } from '../en/taxReport';
 
 export const taxReport: typeof english = {
   title: 'Relatório para o Imposto de Renda',
-  documentTitle: 'Relatório para o Imposto de Renda, ano-calendário {{year}}',
+  documentTitle: 'Relatório para o Imposto de Renda (ano-calendário {{year}})',
   fileName: 'provento-imposto-de-renda-{{year}}',
   name: 'Nome',
   cpf: 'CPF',
@@ -69,15 +69,6 @@ export const taxReport: typeof english = {
     note: 'Por data do pagamento.',
     all: 'Todos os colegas',
     empty: 'Nenhum repasse foi pago neste ano.',
-  },
-  deadline: {
-    sameDay: 'À vista',
-    daysAfter_one: '{{count}} dia depois',
-    daysAfter_other: '{{count}} dias depois',
-    dayOfNextMonth_one: 'Dia {{day}} do mês seguinte',
-    dayOfNextMonth_other: 'Dia {{day}}, {{count}} meses depois',
-    businessDayOfNextMonth_one: '{{day}}º dia útil do mês seguinte',
-    businessDayOfNextMonth_other: '{{day}}º dia útil, {{count}} meses depois',
   },
   export: {
     csv: 'Exportar CSV',

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
 import { LedgerGate } from '../../../components/LedgerGate';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -67,7 +68,19 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<Header title={t('recordPayment')} leading="close" />}
+      header={
+        <Header
+          title={t('recordPayment')}
+          leading="close"
+          actions={
+            <IconButton
+              icon="clock-alert-outline"
+              label={t('late.title')}
+              onPress={() => navigation.navigate('LatePayments')}
+            />
+          }
+        />
+      }
       footer={
         group && (
           <PaymentFooter

@@ -5,7 +5,7 @@ import { formatTaxId } from '../../../domain/taxId';
 import type { SourceFigures } from '../../../domain/taxReport';
 import type { Source } from '../../../domain/types';
 import { useAppNavigation } from '../../../navigation/routes';
-import { formatDeadline } from '../reportLabels';
+import { describeDeadline } from '../../sources/describeDeadline';
 import { CardTitle } from './CardTitle';
 import { DeclarationRows } from './FigureRows';
 
@@ -21,9 +21,10 @@ function getPromptKey({
 
 export function PayerCard({ payer: { source, total } }: { payer: SourceFigures }) {
   const { t } = useTranslation(['taxReport', 'common']);
+  const { t: translateSources } = useTranslation('sources');
   const navigation = useAppNavigation();
   const promptKey = getPromptKey(source);
-  const terms = `${t(`common:paymentMethods.${source.defaultMethod}`)} · ${formatDeadline(source)}`;
+  const terms = `${t(`common:paymentMethods.${source.defaultMethod}`)} · ${describeDeadline(source, translateSources)}`;
   return (
     <Card testID="payer-card">
       <CardTitle

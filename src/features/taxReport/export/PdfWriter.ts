@@ -5,7 +5,7 @@ import { measureText, type TextStyle, toPrintableText, wrapText } from './pdfTex
 const [PAGE_HEIGHT, PAGE_WIDTH] = PageSizes.A4;
 const MARGIN = 36;
 const FOOTER_HEIGHT = 16;
-const PADDING = 4;
+const PADDING = 3;
 const LINE_HEIGHT = 1.25;
 
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;

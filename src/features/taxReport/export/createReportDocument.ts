@@ -5,12 +5,8 @@ import type { CalendarDate } from '../../../domain/types';
 import { type Figures, type YearFigures } from '../../../domain/yearFigures';
 import { i18n } from '../../../i18n';
 import { createFormatters, type Formatters } from '../../../i18n/formatters';
-import {
-  DECLARATION_FIELDS,
-  formatCategory,
-  formatDeadline,
-  SERVICE_FIELDS,
-} from '../reportLabels';
+import { describeDeadline } from '../../sources/describeDeadline';
+import { DECLARATION_FIELDS, formatCategory, SERVICE_FIELDS } from '../reportLabels';
 import type { Column, ReportDocument, Table, TableRow } from './types';
 
 const t = i18n.getFixedT(null, 'taxReport');
@@ -67,7 +63,7 @@ function createPayerRows({ category, payers, total }: PayerGroup): TableRow[] {
         name,
         taxId ? formatTaxId(taxId) : t('notProvided'),
         i18n.t(`paymentMethods.${defaultMethod}`),
-        formatDeadline(payer.source),
+        describeDeadline(payer.source, i18n.getFixedT(null, 'sources')),
       ];
       return createRow('data', labels, payer.total, DECLARATION_FIELDS);
     }),

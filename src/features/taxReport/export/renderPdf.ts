@@ -79,11 +79,11 @@ function addTable(writer: PdfWriter, table: Table, styles: Styles, language: Lan
     return;
   }
 
-  // Titles and headings wait for the data row below them, so that none ends a page.
+  // A page neither ends with a title or heading nor starts with a total.
   let pendingRows = [title, measureParagraph(table.note, styles.note), header];
-  for (const { kind, cells } of table.rows) {
+  for (const [index, { kind, cells }] of table.rows.entries()) {
     pendingRows.push(measureCells(cells, styles[kind]));
-    if (kind !== 'heading') {
+    if (kind !== 'heading' && table.rows[index + 1]?.kind !== 'total') {
       writer.addRows(pendingRows, pendingRows.includes(header) ? [] : [title, header]);
       pendingRows = [];
     }
