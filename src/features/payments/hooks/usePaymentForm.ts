@@ -44,7 +44,7 @@ export function usePaymentForm(options: PaymentFormOptions): PaymentForm {
   const fullPayment = { ...NO_DEDUCTIONS, receivedAt: today, arrivedCents: openCents };
   const form = useForm<PaymentValues>({
     values: toPaymentValues(initialPayment ?? fullPayment, language),
-    resetOptions: { keepDirtyValues: true, keepIsSubmitted: true },
+    resetOptions: { keepDirtyValues: true, keepDirty: true, keepIsSubmitted: true },
     resolver: yupResolver(createPaymentSchema({ openCents, today, isSurplusAllowed }, language)),
   });
   const payment = useWatch({ control: form.control, compute: toPayment });
