@@ -7,7 +7,7 @@ import pytest
 
 from provento.settings import Settings
 from tests.support.api import create_client, create_user_session, run_app
-from tests.support.infrastructure import create_migrated_database, create_redis_namespace
+from tests.support.infrastructure import create_isolated_settings, create_migrated_database
 from tests.support.network import LOOPBACK_HOST, run_smtp_sink
 
 
@@ -25,19 +25,8 @@ async def smtp_sink():
 
 @pytest.fixture
 def settings(database_url, smtp_sink):
-    redis_url = os.environ.get("REDIS_URL", Settings.model_fields["redis_url"].default)
-    with create_redis_namespace(redis_url) as redis_namespace:
-        yield Settings(
-            database_url=database_url,
-            database_pool_size=5,
-            redis_url=redis_url,
-            redis_namespace=redis_namespace,
-            session_secret=secrets.token_hex(32),
-            smtp_host=LOOPBACK_HOST,
-            smtp_port=smtp_sink.port,
-            smtp_sender="Provento <provento@example.com>",
-            smtp_username=None,
-        )
+    with create_isolated_settings(database_url, smtp_port=smtp_sink.port) as settings:
+        yield settings
 
 
 @pytest.fixture

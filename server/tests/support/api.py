@@ -10,6 +10,7 @@ from passlib.hash import argon2
 from provento.accounts.service import create_user
 from provento.app import create_app
 from provento.auth.sessions import create_session
+from provento.sync.schemas import MAX_RECORD_COUNT
 from tests.support.builders import build_upsert
 
 PASSWORD = "correct horse battery"
@@ -58,8 +59,13 @@ async def push_operations(client, *operations):
 
 
 async def save_records(client, *records):
-    response = await push_operations(client, *map(build_upsert, records))
-    assert response.status_code == 200, response.text
+    await push_in_pages(client, [build_upsert(record) for record in records])
+
+
+async def push_in_pages(client, operations):
+    for start in range(0, len(operations), MAX_RECORD_COUNT):
+        response = await push_operations(client, *operations[start : start + MAX_RECORD_COUNT])
+        assert response.status_code == 200, response.text
 
 
 async def pull_page(client, **parameters):
@@ -68,11 +74,19 @@ async def pull_page(client, **parameters):
     return response.json()
 
 
-async def pull_pages(client, cursor=0, limit=500):
+async def pull_pages(client, cursor=0, limit=MAX_RECORD_COUNT):
     pages = [await pull_page(client, cursor=cursor, limit=limit)]
     while pages[-1]["hasMore"]:
         pages.append(await pull_page(client, cursor=pages[-1]["cursor"], limit=limit))
     return pages
+
+
+async def pull_entries(client):
+    return [entry for page in await pull_pages(client) for entry in page["entries"]]
+
+
+async def request_password_reset(client, email, **fields):
+    return await client.post("/auth/password-reset", json={"email": email} | fields)
 
 
 def get_error(response):

@@ -86,6 +86,12 @@ def build_entry(source, **overrides):
     } | overrides
 
 
+def build_settled_entry(source):
+    """An entry with a row in every child table."""
+    installment = build_installment(receipts=[build_receipt(irrfCents=1800)])
+    return build_entry(source, note="UTI", installments=[installment], payouts=[build_payout()])
+
+
 def build_operation(operation_type, **fields):
     return {"id": create_id(), "timestamp": get_timestamp(), "type": operation_type} | fields
 

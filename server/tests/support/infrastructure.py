@@ -1,5 +1,6 @@
 """Disposable databases and Redis namespaces on the servers in DATABASE_URL and REDIS_URL."""
 
+import secrets
 from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
@@ -10,7 +11,8 @@ from redis import Redis
 from sqlalchemy import NullPool, create_engine, text
 
 from provento.database import parse_database_url
-from provento.settings import DatabaseSettings
+from provento.settings import DatabaseSettings, Settings
+from tests.support.network import LOOPBACK_HOST
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
@@ -39,12 +41,20 @@ def create_migrated_database():
 
 
 @contextmanager
-def create_redis_namespace(redis_url):
-    """Yields a unique key prefix, and deletes the keys that contain it afterwards."""
-    namespace = f"provento-test-{uuid4().hex}"
+def create_isolated_settings(database_url, **overrides):
+    """Yields settings with a unique Redis namespace, and deletes its keys afterwards."""
+    settings = Settings(
+        database_url=database_url,
+        redis_namespace=f"provento-test-{uuid4().hex}",
+        session_secret=secrets.token_hex(32),
+        smtp_host=LOOPBACK_HOST,
+        smtp_sender="Provento <provento@example.com>",
+        smtp_username=None,
+        **overrides,
+    )
     try:
-        yield namespace
+        yield settings
     finally:
-        with Redis.from_url(redis_url) as redis:
-            for key in redis.scan_iter(f"*{namespace}*", count=1000):
+        with Redis.from_url(settings.redis_url) as redis:
+            for key in redis.scan_iter(f"*{settings.redis_namespace}*", count=1000):
                 redis.delete(key)
