@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -17,6 +17,7 @@ from provento.scans.router import router as scans_router
 from provento.settings import Settings
 from provento.sync.router import router as sync_router
 
+CANCEL_RETRY_SECONDS = 0.1
 MEGABYTE = 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -66,7 +67,7 @@ async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     try:
         yield
     finally:
-        relay_task.cancel()
-        with suppress(asyncio.CancelledError):
-            await relay_task
+        # redis-py sends through asyncio.wait_for, which on Python 3.11 can swallow a cancellation.
+        while relay_task.cancel():
+            await asyncio.wait([relay_task], timeout=CANCEL_RETRY_SECONDS)
         await close_resources(resources)

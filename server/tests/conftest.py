@@ -1,14 +1,10 @@
 """Each run gets a database of its own, and each test its own users and Redis namespace."""
 
-import os
-import secrets
-
 import pytest
 
-from provento.settings import Settings
 from tests.support.api import create_client, create_user_session, run_app
 from tests.support.infrastructure import create_isolated_settings, create_migrated_database
-from tests.support.network import LOOPBACK_HOST, run_smtp_sink
+from tests.support.network import run_smtp_sink
 
 
 @pytest.fixture(scope="session")

@@ -177,7 +177,9 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.BigInteger(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.CheckConstraint(
-            "(deadline_rule = 'daysAfter' AND deadline_value BETWEEN 0 AND 365) OR (deadline_rule = 'dayOfNextMonth' AND deadline_value BETWEEN 1 AND 31) OR (deadline_rule = 'businessDayOfNextMonth' AND deadline_value BETWEEN 1 AND 20)",
+            "(deadline_rule = 'daysAfter' AND deadline_value BETWEEN 0 AND 365) "
+            "OR (deadline_rule = 'dayOfNextMonth' AND deadline_value BETWEEN 1 AND 31) "
+            "OR (deadline_rule = 'businessDayOfNextMonth' AND deadline_value BETWEEN 1 AND 20)",
             name=op.f("ck_sources_deadline_value"),
         ),
         sa.CheckConstraint("name <> ''", name=op.f("ck_sources_name")),
@@ -292,7 +294,8 @@ def upgrade() -> None:
             name=op.f("ck_entries_times"),
         ),
         sa.CheckConstraint(
-            "end_time - start_time + end_day_offset * interval '24 hours' BETWEEN interval '1 minute' AND interval '2160 minutes'",
+            "end_time - start_time + end_day_offset * interval '24 hours' "
+            "BETWEEN interval '1 minute' AND interval '2160 minutes'",
             name=op.f("ck_entries_duration"),
         ),
         sa.CheckConstraint(
@@ -388,7 +391,8 @@ def upgrade() -> None:
             name=op.f("ck_receipts_received_at"),
         ),
         sa.CheckConstraint(
-            "least(irrf_cents, inss_cents, other_tax_cents, written_off_cents) >= 0 AND irrf_cents + inss_cents + other_tax_cents + written_off_cents <= settled_cents",
+            "least(irrf_cents, inss_cents, other_tax_cents, written_off_cents) >= 0 "
+            "AND irrf_cents + inss_cents + other_tax_cents + written_off_cents <= settled_cents",
             name=op.f("ck_receipts_deductions"),
         ),
         sa.CheckConstraint("settled_cents > 0", name=op.f("ck_receipts_settled_cents")),

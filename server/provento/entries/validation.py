@@ -61,5 +61,9 @@ def _find_installment_errors(entry: Entry) -> Iterator[FieldError]:
 def _find_payout_errors(entry: Entry) -> Iterator[FieldError]:
     if len({payout.id for payout in entry.payouts}) < len(entry.payouts):
         yield FieldError(path=["payouts"], code="duplicate_id")
+    for index, payout in enumerate(entry.payouts):
+        # A small percentage of a small gross can round to zero.
+        if payout.amount_cents == 0 and payout.percent_basis_points is None:
+            yield FieldError(path=["payouts", index, "amountCents"], code="greater_than_equal")
     if sum(payout.amount_cents for payout in entry.payouts) > entry.gross_cents:
         yield FieldError(path=["payouts"], code="payouts_exceed_gross")

@@ -39,7 +39,7 @@ async def test_an_entry_comes_back_as_it_was_sent(client, source):
         startTime="19:00",
         endTime="07:00",
         endDayOffset=2,
-        note="Plantão \"extra\"; '; DROP TABLE entries; -- 🩺\n",
+        note='Plantão "extra"; \'; DROP TABLE entries; -- 🩺\n',
         installments=[
             build_installment(amountCents=60_000, receipts=receipts),
             build_installment(amountCents=60_000, number=2),

@@ -28,6 +28,11 @@ HALF_INSTALLMENT = build_installment(amountCents=60_000)
         ({"endTime": "07:00"}, ["endTime"], "shift_duration_out_of_range"),
         ({"endTime": "19:01", "endDayOffset": 1}, ["endTime"], "shift_duration_out_of_range"),
         ({"payouts": [build_payout(amountCents=120_001)]}, ["payouts"], "payouts_exceed_gross"),
+        (
+            {"payouts": [build_payout(amountCents=0)]},
+            ["payouts", 0, "amountCents"],
+            "greater_than_equal",
+        ),
         ({"payouts": [build_payout()] * 2}, ["payouts"], "duplicate_id"),
         ({"payouts": [build_payout()] * 21}, ["payouts"], "too_long"),
         (
