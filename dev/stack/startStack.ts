@@ -1,12 +1,10 @@
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import type { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../paths';
 import { getLocalUrl, getServerEnvironment, type StackSettings } from './settings';
 
-const STARTUP_TIMEOUT_MS = 120_000;
+const STARTUP_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 100;
 
 export interface Stack {
@@ -28,9 +26,7 @@ function getServerCommands(settings: StackSettings): Record<string, string> {
     api:
       `${python} -m alembic upgrade head && ${python} -m uvicorn ` +
       `provento.main:create_app_from_environment --factory --port ${settings.apiPort}`,
-    ...(existsSync(path.join(SERVER_DIRECTORY, 'provento/worker.py')) && {
-      worker: `${python} -m provento.worker`,
-    }),
+    worker: `${python} -m provento.worker`,
     mail: `${python} ../dev/stack/smtp_sink.py ${settings.smtpPort} "${settings.mailFile}"`,
   };
 }
