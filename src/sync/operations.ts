@@ -42,14 +42,28 @@ export function getRecordIds(change: LedgerChange): string[] {
   }
 }
 
-/** Returns the ids of the last-write-wins units that `change` writes. */
-export function getUnitIds(change: LedgerChange): string[] {
+/** Returns the last-write-wins units that `change` writes, each with the record that holds it. */
+function getUnits(change: LedgerChange): { unitId: string; recordId: string }[] {
   switch (change.type) {
     case 'setReceipts':
-      return change.updates.map(update => update.installmentId);
+      return change.updates.map(update => ({
+        unitId: update.installmentId,
+        recordId: update.entryId,
+      }));
     case 'setPayoutStatuses':
-      return change.updates.map(update => update.payoutId);
+      return change.updates.map(update => ({ unitId: update.payoutId, recordId: update.entryId }));
     default:
-      return getRecordIds(change);
+      return getRecordIds(change).map(id => ({ unitId: id, recordId: id }));
   }
+}
+
+/** Whether `laterChanges` replace or delete every unit that `change` writes. */
+export function isOverwritten(change: LedgerChange, laterChanges: LedgerChange[]): boolean {
+  const replacedIds = new Set(laterChanges.flatMap(getUnits).map(unit => unit.unitId));
+  const deletedIds = new Set(
+    laterChanges.filter(later => later.type === 'deleteEntry').map(later => later.entryId),
+  );
+  return getUnits(change).every(
+    ({ unitId, recordId }) => replacedIds.has(unitId) || deletedIds.has(recordId),
+  );
 }

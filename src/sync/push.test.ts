@@ -1,6 +1,12 @@
 import { buildEntry, buildInstallment, buildPayout, buildReceipt } from '../../test/builders';
 import { DEFAULT_TIME } from '../../test/fakeServices';
-import { exceedGross, setReceipts, setUpSyncedDevices, upsertEntry } from '../../test/syncSetup';
+import {
+  deleteEntry,
+  exceedGross,
+  setReceipts,
+  setUpSyncedDevices,
+  upsertEntry,
+} from '../../test/syncSetup';
 import { createRange } from '../domain/collections';
 import { splitIntoBatches } from './push';
 
@@ -40,6 +46,16 @@ describe('a refused operation', () => {
     const { phone, entry } = await setUpRefusedEdit();
 
     await phone.save(upsertEntry({ ...entry, note: 'Fixed' }));
+
+    expect(phone.syncStatus).toMatchObject({ pendingCount: 1, refusedOperations: [] });
+  });
+
+  test('is superseded by a deletion of the entry whose receipts it sets', async () => {
+    const { phone, entry } = await setUpSyncedDevices();
+    await phone.save(setReceipts(entry, [buildReceipt({ settledCents: 999_999 })]));
+    await phone.sync();
+
+    await phone.save(deleteEntry(entry));
 
     expect(phone.syncStatus).toMatchObject({ pendingCount: 1, refusedOperations: [] });
   });

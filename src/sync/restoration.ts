@@ -36,7 +36,8 @@ export function createRestorations(
 
   function restoreSource(sourceId: string): Operation[] {
     const entries = outbox.getRecordIds().flatMap(id => getEditedEntry(id) ?? []);
-    const source = replayOnSource(cache.sources.get(sourceId), getUnsent(sourceId), entries);
+    const operations = outbox.getOperations(sourceId);
+    const source = replayOnSource(cache.sources.get(sourceId), operations, entries);
     if (!source || !entries.some(entry => entry.sourceId === sourceId)) {
       return [];
     }

@@ -16,6 +16,8 @@ const SETTLING_ROUND_COUNT = 4;
 export class Simulation {
   readonly devices: SimulatedDevice[];
   readonly history: History;
+  /** The error codes of the operations that were still refused after all faults had ended. */
+  readonly refusalCodes: string[] = [];
   private readonly email = `${randomUUID()}@example.com`;
 
   constructor(
@@ -147,7 +149,8 @@ export class Simulation {
 
   private async discardRefusedOperations(): Promise<void> {
     for (const [deviceIndex, device] of this.devices.entries()) {
-      for (const { operation } of device.syncStatus.refusedOperations) {
+      for (const { operation, errors } of device.syncStatus.refusedOperations) {
+        this.refusalCodes.push(...errors.map(error => error.code));
         this.history.recordRefusal(deviceIndex, operation);
         await device.manager.discardOperation(operation.id);
       }

@@ -32,12 +32,14 @@ function createServerBackend(apiUrl: string): Backend {
   };
 }
 
-function expectConvergence({ devices, history }: Simulation, serverLedger: Ledger) {
+function expectConvergence({ devices, history, refusalCodes }: Simulation, serverLedger: Ledger) {
   for (const device of devices) {
     expect(device.syncStatus).toMatchObject({ pendingCount: 0, refusedOperations: [] });
     expect(device.ledger.sources).toEqual(serverLedger.sources);
     expect(device.ledger.entries).toEqual(serverLedger.entries);
   }
+  // The only conflict that the edits can cause and that needs the user's decision.
+  expect(refusalCodes.filter(code => code !== 'receipts_exceed_installment')).toEqual([]);
   expect(history.findLostWrites(serverLedger)).toEqual([]);
 }
 
@@ -55,8 +57,8 @@ test(
           await simulation.dispose();
         }
       }),
-      // Shrinking replays a scenario hundreds of times, which is too slow over HTTP.
-      { numRuns: SEED_COUNT, endOnFailure: API_URL !== undefined },
+      // Shrinking takes minutes. Turn `endOnFailure` off to get a short counterexample.
+      { numRuns: SEED_COUNT, endOnFailure: true },
     ),
   SEED_COUNT * TIMEOUT_PER_SEED_MS,
 );

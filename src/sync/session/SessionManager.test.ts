@@ -108,13 +108,20 @@ describe('a revoked token', () => {
     return setup;
   }
 
-  test('signs the user out and leaves only the outbox', async () => {
+  test('signs the user out', async () => {
     const { phone } = await setUpRevokedSession();
 
     expect(phone.session).toMatchObject({ status: 'signedOut', endReason: 'revoked' });
-    expect([...phone.services.storage.values.keys()]).toEqual([
-      expect.stringContaining('/outbox/'),
-    ]);
+    expect(await phone.services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test('wipes a device that has no unsent edits', async () => {
+    const { api, phone, user } = await setUpSyncedDevices();
+    api.database.revokeSessions(user);
+
+    await phone.sync();
+
+    await expectWiped(phone);
   });
 
   test('lets the next sign-in send the outbox', async () => {

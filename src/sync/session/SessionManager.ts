@@ -152,7 +152,8 @@ export class SessionManager {
     return this.mutex.runExclusive(async () => {
       if (session) {
         await session.close();
-        await wipeUserData(this.services, session.userId, { keepOutbox: endReason === 'revoked' });
+        const keepReplica = endReason === 'revoked' && session.mayHaveUnsentEdits;
+        await wipeUserData(this.services, session.userId, { keepReplica });
         this.resetStores({ status: 'signedOut', endReason });
       }
     });

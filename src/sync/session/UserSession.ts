@@ -31,6 +31,11 @@ export class UserSession {
     this.keys = getUserKeys(userId);
   }
 
+  /** An outbox that could not be read may hold edits too. */
+  get mayHaveUnsentEdits(): boolean {
+    return this.replica === null || this.replica.outbox.size > 0;
+  }
+
   /** Reads device storage and starts a sync. A failure is published as the `failed` status. */
   load(): Promise<void> {
     this.loading = this.mutex.runExclusive(async () => {

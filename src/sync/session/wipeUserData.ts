@@ -3,18 +3,18 @@ import { ACCOUNT_KEY, getUserKeys } from '../storage/keys';
 import type { SessionServices } from './types';
 
 interface WipeOptions {
-  /** Keeps the unsent edits for the user's next sign-in. */
-  keepOutbox: boolean;
+  /** Keeps the outbox for the user's next sign-in, with the cached records that it builds on. */
+  keepReplica: boolean;
 }
 
 async function removeUserKeys(
   storage: KeyValueStorage,
   userId: string,
-  { keepOutbox }: WipeOptions,
+  { keepReplica }: WipeOptions,
 ): Promise<void> {
-  const { prefix, outboxPrefix } = getUserKeys(userId);
-  const userKeys = (await storage.getAllKeys()).filter(
-    key => key.startsWith(prefix) && !(keepOutbox && key.startsWith(outboxPrefix)),
+  const { prefix, userValues } = getUserKeys(userId);
+  const userKeys = (await storage.getAllKeys()).filter(key =>
+    keepReplica ? key === userValues : key.startsWith(prefix),
   );
   await storage.removeMany([ACCOUNT_KEY, ...userKeys]);
 }

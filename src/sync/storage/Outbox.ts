@@ -2,7 +2,7 @@ import type { FieldError } from '../../api/errors';
 import type { KeyValueStorage } from '../../services/types';
 import {
   getRecordIds,
-  getUnitIds,
+  isOverwritten,
   isRefused,
   type Operation,
   type QueuedOperation,
@@ -115,8 +115,7 @@ export class Outbox {
       .filter(other => other.sequence > queued.sequence)
       .map(other => other.operation)
       .concat(incoming);
-    const overwrittenIds = new Set(laterOperations.flatMap(getUnitIds));
-    return getUnitIds(queued.operation).every(unitId => overwrittenIds.has(unitId));
+    return isOverwritten(queued.operation, laterOperations);
   }
 
   private async write(upserted: QueuedOperation[], deletedIds: readonly string[]): Promise<void> {
