@@ -28,6 +28,11 @@ function getPayerStatus(entry: Entry): PayerStatus {
   return hasReceipts(entry) ? 'partlyPaid' : 'unpaid';
 }
 
+/** Whether the user already has the money, because the source settled the whole entry. */
+export function isFunded({ payerStatus }: OwedPayout): boolean {
+  return payerStatus === 'paid';
+}
+
 export function sumOwedPayouts(payouts: readonly OwedPayout[]): number {
   return sumBy(payouts, ({ payout }) => payout.amountCents);
 }

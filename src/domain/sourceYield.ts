@@ -99,12 +99,15 @@ export function getRankedCents(sourceYield: SourceYield, ranking: YieldRanking):
   return ranking === 'total' ? sourceYield.receivedCents : sourceYield.hourlyCents;
 }
 
-/** Sorts highest first, then by name. A source without an hourly rate is last in that ranking. */
+/** Sorts highest first. Sources without an hourly rate are last in that ranking, by total. */
 export function rankSourceYields(yields: SourceYield[], ranking: YieldRanking): SourceYield[] {
   const getScore = (sourceYield: SourceYield) =>
     getRankedCents(sourceYield, ranking) ?? Number.MIN_SAFE_INTEGER;
   return [...yields].sort(
-    (a, b) => getScore(b) - getScore(a) || compareNames(a.source.name, b.source.name),
+    (a, b) =>
+      getScore(b) - getScore(a) ||
+      b.receivedCents - a.receivedCents ||
+      compareNames(a.source.name, b.source.name),
   );
 }
 

@@ -10,6 +10,7 @@ export const colleagues = {
     unpaid: "Source hasn't paid",
   },
   showMore: 'Show more',
+  payFunded: 'Mark the {{count}} that the source paid',
   payAll: 'Mark all {{count}} paid',
   paid_one: 'Payout marked paid',
   paid_other: '{{count}} payouts marked paid',

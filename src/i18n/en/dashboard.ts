@@ -16,7 +16,11 @@ export const dashboard = {
     arrived: 'Arrived this month',
     arrivedHint: 'Net, by receipt date, as on your bank statement',
   },
-  upcoming: { title: 'Due next', empty: 'Nothing is due from today on.' },
+  upcoming: {
+    title: 'Due next',
+    seeLate: 'See late payments',
+    empty: 'Nothing is due from today on.',
+  },
   empty: {
     title: 'Start with your next shift',
     message: 'Add a shift or photograph your schedule. Provento shows how much comes in, and when.',

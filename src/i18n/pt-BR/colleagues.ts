@@ -12,6 +12,7 @@ export const colleagues: typeof english = {
     unpaid: 'Fonte não pagou',
   },
   showMore: 'Ver mais',
+  payFunded: 'Paguei os {{count}} que já recebi',
   payAll: 'Paguei os {{count}} repasses',
   paid_one: 'Repasse marcado como pago',
   paid_other: '{{count}} repasses marcados como pagos',

@@ -13,7 +13,11 @@ export const dashboard: typeof english = {
     arrived: 'Entrou neste mês',
     arrivedHint: 'Líquido, pela data do recebimento, como no extrato',
   },
-  upcoming: { title: 'Próximos vencimentos', empty: 'Nada a vencer de hoje em diante.' },
+  upcoming: {
+    title: 'Próximos vencimentos',
+    seeLate: 'Ver atrasos',
+    empty: 'Nada a vencer de hoje em diante.',
+  },
   empty: {
     title: 'Comece pelo próximo plantão',
     message: 'Lance um plantão ou fotografe sua escala. O Provento mostra quanto entra e quando.',

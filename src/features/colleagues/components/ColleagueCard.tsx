@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Money } from '../../../components/Money';
 import {
   createPayoutsPaidChanges,
+  isFunded,
   type ColleagueBalance,
   type OwedPayout,
 } from '../../../domain/colleagueBalances';
@@ -25,6 +26,8 @@ export function ColleagueCard({ balance }: { balance: ColleagueBalance }) {
   const today = useToday();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { name, owedCents, payouts } = balance;
+  const fundedPayouts = payouts.filter(isFunded);
+  const payFundedLabel = t('payFunded', { count: fundedPayouts.length });
   const payAllLabel = t('payAll', { count: payouts.length });
 
   function markPaid(paidPayouts: OwedPayout[]) {
@@ -59,17 +62,27 @@ export function ColleagueCard({ balance }: { balance: ColleagueBalance }) {
         />
       )}
       {payouts.length > 1 && (
-        <Button
-          isCompact
-          icon="check-all"
-          label={payAllLabel}
-          accessibilityLabel={`${payAllLabel}: ${name}`}
-          style={styles.payAll}
-          onPress={() => markPaid(payouts)}
-        />
+        <View style={styles.actions}>
+          {fundedPayouts.length > 1 && fundedPayouts.length < payouts.length && (
+            <Button
+              isCompact
+              variant="outline"
+              label={payFundedLabel}
+              accessibilityLabel={`${payFundedLabel}: ${name}`}
+              onPress={() => markPaid(fundedPayouts)}
+            />
+          )}
+          <Button
+            isCompact
+            icon="check-all"
+            label={payAllLabel}
+            accessibilityLabel={`${payAllLabel}: ${name}`}
+            onPress={() => markPaid(payouts)}
+          />
+        </View>
       )}
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({ payAll: { margin: spacing.md } });
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, padding: spacing.md } });

@@ -8,6 +8,7 @@ import { HideAmountsButton } from '../../../components/HideAmountsButton';
 import { LedgerGate } from '../../../components/LedgerGate';
 import { Screen } from '../../../components/Screen';
 import {
+  isFunded,
   listColleagueBalances,
   sumOwedPayouts,
   type ColleagueBalance,
@@ -54,7 +55,7 @@ function TotalOwedCard({ balances }: { balances: ColleagueBalance[] }) {
   const { formatMoney } = useFormatters();
   const payouts = balances.flatMap(balance => balance.payouts);
   const totalCents = sumOwedPayouts(payouts);
-  const fundedCents = sumOwedPayouts(payouts.filter(({ payerStatus }) => payerStatus === 'paid'));
+  const fundedCents = sumOwedPayouts(payouts.filter(isFunded));
   return (
     <AmountCard
       title={t('owed')}

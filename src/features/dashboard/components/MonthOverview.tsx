@@ -8,7 +8,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useLedger } from '../../../store/ledgerStore';
-import { OutstandingItems } from './OutstandingItems';
 import { QuickActions } from './QuickActions';
 import { SourceChart } from './SourceChart';
 import { StatusBreakdown } from './StatusBreakdown';
@@ -48,7 +47,6 @@ export function MonthOverview() {
       )}
       <QuickActions />
       <SourceChart summary={summary} />
-      <OutstandingItems summary={summary} />
     </>
   );
 }

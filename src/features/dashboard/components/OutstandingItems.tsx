@@ -5,15 +5,23 @@ import { ListRow } from '../../../components/ListRow';
 import { Money } from '../../../components/Money';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import type { MonthSummary } from '../../../domain/monthSummary';
+import { getMonth } from '../../../domain/dates';
+import { summarizeMonth } from '../../../domain/monthSummary';
+import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation } from '../../../navigation/routes';
+import { useLedger } from '../../../store/ledgerStore';
 import { DueItemRow } from '../../entries/components/DueItemRow';
 
 /** What is owed to colleagues and what falls due next, whichever month is selected. */
-export function OutstandingItems({ summary }: { summary: MonthSummary }) {
+export function OutstandingItems() {
   const { t } = useTranslation('dashboard');
   const navigation = useAppNavigation();
-  const { owedToColleaguesCents, upcomingItems } = summary;
+  const today = useToday();
+  const { owedToColleaguesCents, upcomingItems } = summarizeMonth(
+    useLedger(),
+    getMonth(today),
+    today,
+  );
   return (
     <>
       <ListCard>
@@ -31,7 +39,13 @@ export function OutstandingItems({ summary }: { summary: MonthSummary }) {
           onPress={() => navigation.navigate('Colleagues')}
         />
       </ListCard>
-      <Section title={t('upcoming.title')}>
+      <Section
+        title={t('upcoming.title')}
+        action={{
+          label: t('upcoming.seeLate'),
+          onPress: () => navigation.navigate('LatePayments'),
+        }}
+      >
         {upcomingItems.length > 0 ? (
           <ListCard>
             {upcomingItems.map(item => (

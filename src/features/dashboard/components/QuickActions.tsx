@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -14,7 +15,7 @@ const ACTIONS = [
   { name: 'tax', route: 'TaxReport', icon: 'file-document-outline', color: 'amber' },
 ] as const;
 
-export function QuickActions() {
+export const QuickActions = memo(function QuickActionsView() {
   const { t } = useTranslation('dashboard');
   const navigation = useAppNavigation();
   return (
@@ -29,7 +30,7 @@ export function QuickActions() {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -37,10 +37,15 @@ export function StatusCards({ summary, onSelect }: StatusCardsProps) {
   return (
     <Row minColumnWidth={longestLength * MIN_CHARACTER_WIDTH}>
       {cards.map(({ status, icon, tone, label, amount }) => (
-        <Touchable key={status} aria-label={`${label}: ${amount}`} onPress={() => onSelect(status)}>
+        <Touchable
+          key={status}
+          style={styles.button}
+          aria-label={`${label}: ${amount}`}
+          onPress={() => onSelect(status)}
+        >
           <Card style={styles.card}>
             <IconCircle icon={icon} tone={tone} size={28} />
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+            <Text variant="caption" color="textSecondary" style={styles.label}>
               {label}
             </Text>
             <FitText variant="strong" weight="bold" color={tone}>
@@ -54,6 +59,7 @@ export function StatusCards({ summary, onSelect }: StatusCardsProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: spacing.md, paddingLeft: 10, paddingRight: 6 },
-  label: { marginTop: spacing.xs },
+  button: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: 2, paddingVertical: spacing.md, paddingLeft: 10, paddingRight: 6 },
+  label: { flexGrow: 1, marginTop: spacing.xs },
 });

@@ -5,6 +5,7 @@ import { useLedgerStore } from '../../../store/ledgerStore';
 import { DashboardHeader } from '../components/DashboardHeader';
 import { FirstEntryPrompt } from '../components/FirstEntryPrompt';
 import { MonthOverview } from '../components/MonthOverview';
+import { OutstandingItems } from '../components/OutstandingItems';
 
 export function DashboardScreen() {
   const refreshControl = useSyncRefreshControl();
@@ -12,7 +13,14 @@ export function DashboardScreen() {
   return (
     <Screen header={<DashboardHeader />} refreshControl={refreshControl}>
       <LedgerGate skeletonHeights={[118, 92, 88, 200]}>
-        {hasEntries ? <MonthOverview /> : <FirstEntryPrompt />}
+        {hasEntries ? (
+          <>
+            <MonthOverview />
+            <OutstandingItems />
+          </>
+        ) : (
+          <FirstEntryPrompt />
+        )}
       </LedgerGate>
     </Screen>
   );

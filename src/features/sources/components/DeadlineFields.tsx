@@ -54,6 +54,7 @@ export function DeadlineFields() {
         inputMode="numeric"
         selectTextOnFocus
       />
+      <DeadlineExample />
       <Disclosure
         label={t(rule === 'daysAfter' ? 'form.showBusinessDays' : 'form.showDeadlineOptions')}
         isInitiallyOpen={cutoffDay !== '' || deadlineMonthOffset > 1 || adjustToBusinessDay}
@@ -76,7 +77,6 @@ export function DeadlineFields() {
           </ListCard>
         )}
       </Disclosure>
-      <DeadlineExample />
     </>
   );
 }

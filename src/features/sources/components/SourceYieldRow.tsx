@@ -23,8 +23,8 @@ export function SourceYieldRow({ sourceYield, ranking, maxCents, onPress }: Sour
   const { formatMoney } = useFormatters();
   const { source, receivedCents, hourlyCents } = sourceYield;
   const total = formatMoney(receivedCents);
-  const hourly =
-    hourlyCents === null ? t('list.noHours') : t('perHour', { amount: formatMoney(hourlyCents) });
+  const hourly = hourlyCents === null ? null : t('perHour', { amount: formatMoney(hourlyCents) });
+  const [mainFigure, otherFigure] = ranking === 'total' ? [total, hourly] : [hourly, total];
   return (
     <Touchable testID="source-yield" style={styles.row} onPress={onPress}>
       <IconCircle icon={SOURCE_KIND_ICONS[source.kind]} sourceColor={source.color} />
@@ -38,11 +38,15 @@ export function SourceYieldRow({ sourceYield, ranking, maxCents, onPress }: Sour
           maxCents={maxCents}
         />
         <View style={styles.figures}>
-          <Text variant="strong" isTabular>
-            {ranking === 'total' ? total : hourly}
+          <Text
+            variant={mainFigure ? 'strong' : 'caption'}
+            color={mainFigure ? 'text' : 'textSecondary'}
+            isTabular
+          >
+            {mainFigure ?? t('list.noHours')}
           </Text>
           <Text variant="caption" color="textSecondary" isTabular>
-            {ranking === 'total' ? hourly : total}
+            {otherFigure}
           </Text>
         </View>
       </View>
