@@ -1,0 +1,28 @@
+import { createAccount, createDemoAccount, openApp, scene } from '../support';
+import { createExtremeAccount } from '../support/extremeAccount';
+
+scene('calendar', async ({ page, t, today, capture }) => {
+  await openApp(page, await createDemoAccount(today));
+  await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
+  await page.getByRole('button', { name: t('calendar:export.title') }).tap();
+  await capture('export');
+  await page.getByRole('button', { name: t('common:close') }).tap();
+  await page.getByRole('button', { name: t('common:help') }).tap();
+  await capture('guide');
+  await page.getByRole('button', { name: t('common:close') }).tap();
+  await page.getByTestId('shift-dot').nth(5).tap();
+});
+
+scene('calendar-empty', async ({ page, t, capture }) => {
+  await openApp(page, await createAccount());
+  await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
+  await page.getByRole('button', { name: t('calendar:export.title') }).tap();
+  await capture('export');
+  await page.getByRole('button', { name: t('common:close') }).tap();
+});
+
+scene('calendar-extreme', async ({ page, t, today }) => {
+  await openApp(page, await createExtremeAccount(today));
+  await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
+  await page.getByTestId('entry-row').filter({ visible: true }).first().scrollIntoViewIfNeeded();
+});
