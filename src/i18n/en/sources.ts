@@ -4,7 +4,6 @@ export const sources = {
   newSource: 'New source',
   editSource: 'Edit source',
   saved: 'Source saved',
-  refused: 'This change was not synced',
   deleted: 'Source deleted',
   archived: 'Source archived',
   unarchived: 'Source unarchived',

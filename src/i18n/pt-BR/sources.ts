@@ -6,7 +6,6 @@ export const sources: typeof english = {
   newSource: 'Nova fonte pagadora',
   editSource: 'Editar fonte',
   saved: 'Fonte salva',
-  refused: 'Esta alteração não foi sincronizada',
   deleted: 'Fonte excluída',
   archived: 'Fonte arquivada',
   unarchived: 'Fonte desarquivada',

@@ -36,9 +36,15 @@ export function MonthGrid({
   const weekdayInitials = weeks[1].map(date => date && formatDate(date, 'weekdayInitial'));
 
   function describeDay(date: CalendarDate): string {
-    const count = entriesByDate.get(date)?.filter(isShift).length;
-    const heading = formatDate(date, 'longHeading');
-    return count ? `${heading}, ${t('shiftCount', { count })}` : heading;
+    const entries = entriesByDate.get(date) ?? [];
+    const shiftCount = entries.filter(isShift).length;
+    return [
+      formatDate(date, 'longHeading'),
+      shiftCount > 0 && t('shiftCount', { count: shiftCount }),
+      entries.length > shiftCount && t('entryCount', { count: entries.length }),
+    ]
+      .filter(Boolean)
+      .join(', ');
   }
 
   function handleLongPress(weekIndex: number, weekday: number) {
