@@ -27,6 +27,21 @@ test('a receipt older than a deletion leaves the entry deleted and the outbox em
   expect(phone.syncStatus).toMatchObject({ pendingCount: 0, refusedOperations: [] });
 });
 
+test('a receipt saved while a losing edit is in flight brings the entry back', async () => {
+  const { phone, tablet, user, entry, advanceTime } = await setUpSyncedDevices();
+  await phone.save(upsertEntry({ ...entry, note: 'UTI' }));
+  advanceTime();
+  await tablet.save(deleteEntry(entry));
+  await tablet.sync();
+  advanceTime();
+  phone.connection.delayNextResponse('POST /sync/push', () => phone.save(setReceipts(entry)));
+
+  await phone.sync();
+  await phone.sync();
+
+  expect(user.ledger.records.entries.get(entry.id)?.installments[0].receipts).toHaveLength(1);
+});
+
 test('a deleted source that an offline entry refers to comes back archived', async () => {
   const { phone, tablet, source, entry, advanceTime } = await setUpSyncedDevices();
   const offlineEntry = buildEntry();

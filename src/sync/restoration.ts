@@ -27,12 +27,10 @@ export function createRestorations(
 ): Operation[] {
   const getUnsent = (recordId: string) =>
     outbox.getOperations(recordId).filter(({ id }) => !acceptedIds.has(id));
-  const getEditedEntry = (entryId: string) => {
-    const operations = getUnsent(entryId);
-    return operations.length > 0
-      ? replayOnEntry(cache.entries.get(entryId), operations)
+  const getEditedEntry = (entryId: string) =>
+    getUnsent(entryId).length > 0
+      ? replayOnEntry(cache.entries.get(entryId), outbox.getOperations(entryId))
       : undefined;
-  };
 
   function restoreSource(sourceId: string): Operation[] {
     const entries = outbox.getRecordIds().flatMap(id => getEditedEntry(id) ?? []);
@@ -52,7 +50,13 @@ export function createRestorations(
       return [];
     }
     const timestamp = Math.max(...operations.map(operation => operation.timestamp));
-    return [{ type: 'upsertEntry', entry, id: createUuid(), timestamp }];
+    const hasAlreadyLost = outbox
+      .getOperations(entryId)
+      .some(
+        sent =>
+          acceptedIds.has(sent.id) && sent.type === 'upsertEntry' && sent.timestamp >= timestamp,
+      );
+    return hasAlreadyLost ? [] : [{ type: 'upsertEntry', entry, id: createUuid(), timestamp }];
   }
 
   return [
