@@ -49,7 +49,7 @@ export const payments: typeof english = {
     chooseSourceMessage: 'Escolha a fonte e os itens vencidos já vêm marcados.',
     openAmount: '{{amount}} em aberto',
     items: 'O que foi pago',
-    selection: '{{count}} de {{total}} marcados',
+    selection: 'Marcados: {{count}} de {{total}}',
     selectAll: 'Marcar todos',
     selectNone: 'Desmarcar',
     surplus: 'Lançar {{amount}} como avulso',

@@ -1,7 +1,7 @@
 import type { taxReport as english } from '../en/taxReport';
 
 export const taxReport: typeof english = {
-  title: 'Relatório para o Imposto de Renda',
+  title: 'Imposto de Renda',
   documentTitle: 'Relatório para o Imposto de Renda (ano-calendário {{year}})',
   fileName: 'provento-imposto-de-renda-{{year}}',
   name: 'Nome',

@@ -40,7 +40,7 @@ export function DifferenceFields({ paymentForm }: { paymentForm: PaymentForm }) 
                 owedCents > 0 &&
                 form.watch(field) === '' && (
                   <IconButton
-                    icon="tray-arrow-down"
+                    icon="auto-fix"
                     color="primary"
                     size={20}
                     label={t('form.assignRemainder', { label: t(`deductions.${field}`) })}

@@ -6,9 +6,7 @@ import { Section } from '../../../components/Section';
 import type { DueItem } from '../../../domain/dueItems';
 import { sumOpenCents } from '../../../domain/openItems';
 import { getOpenCents } from '../../../domain/receipts';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { InstallmentBadge } from '../../entries/components/StatusBadge';
-import { getItemTitle, listItemDetails } from '../describeItem';
+import { OpenItemRow } from './OpenItemRow';
 import { PagedListCard } from './PagedListCard';
 
 interface ItemChecklistProps {
@@ -19,30 +17,23 @@ interface ItemChecklistProps {
 
 export function ItemChecklist({ items, selectedItems, onChange }: ItemChecklistProps) {
   const { t } = useTranslation('payments');
-  const { formatDate } = useFormatters();
   const areAllSelected = selectedItems.length === items.length;
 
   function renderItem(item: DueItem) {
     const isSelected = selectedItems.includes(item);
     return (
-      <ListRow
+      <OpenItemRow
         key={item.installment.id}
         role="checkbox"
         aria-checked={isSelected}
-        title={getItemTitle(item, formatDate)}
-        subtitle={listItemDetails(item).join(' · ')}
+        item={item}
+        cents={getOpenCents(item.installment)}
         leading={
           <Icon
             name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
             color={isSelected ? 'primary' : 'textSecondary'}
             size={24}
           />
-        }
-        trailing={
-          <>
-            <Money cents={getOpenCents(item.installment)} />
-            <InstallmentBadge installment={item.installment} />
-          </>
         }
         onPress={() =>
           onChange(

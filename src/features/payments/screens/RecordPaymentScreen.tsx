@@ -20,6 +20,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes';
+import { useLedgerStore } from '../../../store/ledgerStore';
 import { ItemChecklist } from '../components/ItemChecklist';
 import { PayerField } from '../components/PayerField';
 import { PaymentFields } from '../components/PaymentFields';
@@ -32,6 +33,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
+  const isLedgerReady = useLedgerStore(state => state.status === 'ready');
   const scrollRef = useRef<ScrollView>(null);
   const selection = useItemSelection(route.params?.sourceId);
   const { groups, group, selectedItems } = selection;
@@ -61,7 +63,8 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
     }
     await form.handleSubmit(
       () => savePayment(source),
-      () => scrollRef.current?.scrollTo({ y: 0 }),
+      // The other fields come into view by taking the focus.
+      errors => errors.receivedAt && scrollRef.current?.scrollTo({ y: 0 }),
     )();
   }
 
@@ -82,6 +85,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
         />
       }
       footer={
+        isLedgerReady &&
         group && (
           <PaymentFooter
             settlements={settlements}

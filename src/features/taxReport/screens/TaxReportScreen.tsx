@@ -10,6 +10,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { createTaxReport, getDefaultTaxYear, isTaxReportEmpty } from '../../../domain/taxReport';
 import { useToday } from '../../../hooks/useToday';
+import { useAppNavigation } from '../../../navigation/routes';
 import { useLedger } from '../../../store/ledgerStore';
 import { ColleaguesSection } from '../components/ColleaguesSection';
 import { DeclarationSection } from '../components/DeclarationSection';
@@ -27,7 +28,8 @@ const SECTIONS = {
 };
 
 export function TaxReportScreen() {
-  const { t } = useTranslation('taxReport');
+  const { t } = useTranslation(['taxReport', 'common']);
+  const navigation = useAppNavigation();
   const ledger = useLedger();
   const today = useToday();
   const [chosenYear, setChosenYear] = useState<number | null>(null);
@@ -70,7 +72,13 @@ export function TaxReportScreen() {
             icon="file-document-outline"
             title={t('emptyTitle', { year })}
             message={t('emptyMessage')}
-          />
+          >
+            <Button
+              icon="plus"
+              label={t('common:addEntry')}
+              onPress={() => navigation.navigate('EntryForm')}
+            />
+          </EmptyState>
         ) : (
           <>
             <ChipRow>
