@@ -1,11 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise watch the server's virtual environment and the generated output.
+const IGNORED_PATH_PATTERN = /\/(server\/\.venv|\.cache\/vite|test-results)\//;
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [IGNORED_PATH_PATTERN] },
+});
