@@ -23,36 +23,39 @@ export interface Fixtures {
   t: TFunction;
 }
 
-async function useDevice(page: Page, now: string | undefined, use: (page: Page) => Promise<void>) {
+async function provideDevice(
+  page: Page,
+  now: string | undefined,
+  provide: (page: Page) => Promise<void>,
+) {
   const pageErrors: string[] = [];
   page.on('pageerror', error => pageErrors.push(error.stack || error.message));
   if (now) {
     await page.clock.install({ time: now });
   }
-  await use(page);
+  await provide(page);
   expect(pageErrors, 'uncaught errors and crash reports').toEqual([]);
 }
 
 export const test = baseTest.extend<Options & Fixtures>({
   language: ['en', { option: true }],
   now: [undefined, { option: true }],
-  locale: ({ language }, use) => use(language),
-  page: ({ page, now }, use) => useDevice(page, now, use),
+  locale: ({ language }, provide) => provide(language),
+  page: ({ page, now }, provide) => provideDevice(page, now, provide),
 
-  async secondPage({ browser, now }, use) {
+  async secondPage({ browser, now }, provide) {
     const context = await browser.newContext();
-    await useDevice(await context.newPage(), now, use);
+    await provideDevice(await context.newPage(), now, provide);
     await context.close();
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-  account: async ({}, use) => use(await createAccount()),
+  account: async ({}, provide) => provide(await createAccount()),
 
-  demoAccount: async ({ today }, use) => use(await createDemoAccount(today)),
+  demoAccount: async ({ today }, provide) => provide(await createDemoAccount(today)),
 
   // The Swedish date format is YYYY-MM-DD.
-  today: ({ now, timezoneId }, use) =>
-    use(new Date(now ?? Date.now()).toLocaleDateString('sv', { timeZone: timezoneId })),
+  today: ({ now, timezoneId }, provide) =>
+    provide(new Date(now ?? Date.now()).toLocaleDateString('sv', { timeZone: timezoneId })),
 
-  t: ({ language }, use) => use(i18n.getFixedT(language)),
+  t: ({ language }, provide) => provide(i18n.getFixedT(language)),
 });
