@@ -20,16 +20,19 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import Insert, aggregate_order_by, insert
 
 from provento.database import Base
+from provento.schemas import Schema
 
 
 def _quote_key(key: str) -> ColumnElement[str]:
     return literal_column(f"'{key}'")
 
 
-def build_json_object(model: type[Base], **overrides: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Returns a row of `model` as an object keyed by column name, with `overrides` merged in."""
-    fields = {column.name: column for column in model.__table__.columns} | overrides
-    arguments = [part for key, value in fields.items() for part in (_quote_key(key), value)]
+def build_json_object(
+    schema: type[Schema], model: type[Base], **overrides: ColumnElement[Any]
+) -> ColumnElement[Any]:
+    """Returns an object with the fields of `schema`, from `overrides` or the row of `model`."""
+    columns = dict(model.__table__.columns.items()) | overrides
+    arguments = [part for name in schema.model_fields for part in (_quote_key(name), columns[name])]
     return func.json_build_object(*arguments)
 
 

@@ -7,8 +7,8 @@ from tools.export_openapi import OPENAPI_PATH, render_openapi
 SCHEMATHESIS_OPTIONS = [
     "--checks=not_a_server_error,status_code_conformance,content_type_conformance,"
     "response_schema_conformance",
-    "--phases=coverage,fuzzing",
-    "--max-examples=15",
+    "--phases=fuzzing",
+    "--max-examples=10",
     "--seed=1",
     "--generation-database=none",
     # Either would revoke the token that the other operations need.

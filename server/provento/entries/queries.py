@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, any_, bindparam, delete, fun
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from provento.entries.models import EntryRow, InstallmentRow, PayoutRow, ReceiptRow
-from provento.entries.schemas import Entry
+from provento.entries.schemas import Entry, Installment, Payout, Receipt
 from provento.json_sql import bind_ids, build_json_object, insert_json_rows, select_json_array
 from provento.schemas import Schema
 
@@ -29,25 +29,26 @@ _DELETE_ENTRIES = (
 def select_entries_json(*conditions: ColumnElement[bool]) -> ScalarSelect[Any]:
     """Returns a subquery whose JSON validates as `list[Entry]`."""
     receipts = select_json_array(
-        build_json_object(ReceiptRow),
+        build_json_object(Receipt, ReceiptRow),
         ReceiptRow.user_id == InstallmentRow.user_id,
         ReceiptRow.entry_id == InstallmentRow.entry_id,
         ReceiptRow.installment_id == InstallmentRow.id,
         order_by=ReceiptRow.position,
     )
     installments = select_json_array(
-        build_json_object(InstallmentRow, receipts=receipts),
+        build_json_object(Installment, InstallmentRow, receipts=receipts),
         InstallmentRow.user_id == EntryRow.user_id,
         InstallmentRow.entry_id == EntryRow.id,
         order_by=InstallmentRow.number,
     )
     payouts = select_json_array(
-        build_json_object(PayoutRow),
+        build_json_object(Payout, PayoutRow),
         PayoutRow.user_id == EntryRow.user_id,
         PayoutRow.entry_id == EntryRow.id,
         order_by=PayoutRow.position,
     )
     entry = build_json_object(
+        Entry,
         EntryRow,
         start_time=func.to_char(EntryRow.start_time, "HH24:MI"),
         end_time=func.to_char(EntryRow.end_time, "HH24:MI"),

@@ -16,7 +16,9 @@ _UPSERT_SOURCES = upsert_json_rows(SourceRow)
 
 def select_sources_json(*conditions: ColumnElement[bool]) -> ScalarSelect[Any]:
     """Returns a subquery whose JSON validates as `list[Source]`."""
-    return select_json_array(build_json_object(SourceRow), *conditions, order_by=SourceRow.revision)
+    return select_json_array(
+        build_json_object(Source, SourceRow), *conditions, order_by=SourceRow.revision
+    )
 
 
 async def upsert_sources(
