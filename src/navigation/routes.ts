@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { CalendarDate } from '../domain/types';
 import type { AuthParamList } from '../features/auth/routes';
 import type { AccountParamList } from '../features/account/routes';
 import type { ColleaguesParamList } from '../features/colleagues/routes';
@@ -16,7 +17,8 @@ import type { TaxReportParamList } from '../features/taxReport/routes';
 
 export type TabParamList = {
   Dashboard: undefined;
-  Calendar: undefined;
+  /** Opens on `date`, if given. */
+  Calendar: { date?: CalendarDate } | undefined;
   Entries: undefined;
   Settings: undefined;
 };

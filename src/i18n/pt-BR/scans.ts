@@ -1,3 +1,94 @@
 import type { scans as english } from '../en/scans';
 
-export const scans: typeof english = {};
+const UNREADABLE = 'Não foi possível ler a foto — tente de novo ou lance manualmente';
+const TOO_LARGE = 'O arquivo passa de 10 MB. Envie um menor.';
+
+export const scans: typeof english = {
+  addManually: 'Lançar manualmente',
+  chooseAnotherFile: 'Usar outra foto ou PDF',
+  offline: {
+    title: 'Ler a escala exige conexão',
+    message: 'Volte quando tiver sinal ou lance seus plantões à mão agora.',
+  },
+  pick: {
+    title: 'Seus plantões em uma foto',
+    message: 'O Provento acha seu nome na escala da equipe. Você confere tudo antes de salvar.',
+    camera: 'Tirar foto',
+    cameraHint: 'A folha inteira, reta e bem iluminada',
+    library: 'Escolher da galeria',
+    libraryHint: 'Uma foto ou o print de uma mensagem',
+    pdf: 'Escolher um PDF',
+    pdfHint: 'Até 10 páginas',
+    privacy: 'O arquivo é apagado do nosso servidor assim que é lido.',
+    deniedTitle: 'O Provento não tem acesso à câmera',
+    deniedMessage: 'Permita nos ajustes do celular ou escolha da galeria, abaixo.',
+    unavailable: 'Isso não está disponível neste celular. Tente outra opção.',
+  },
+  reading: {
+    uploading: 'Enviando a escala',
+    reading: 'Procurando seus plantões',
+    hint: 'Costuma levar poucos segundos.',
+  },
+  failure: {
+    title: 'Não deu certo',
+    emptyTitle: 'Nenhum plantão encontrado',
+    emptyMessage:
+      'Confira se as datas e o seu nome estão legíveis. Texto escrito à mão não é lido.',
+  },
+  errors: {
+    scan_timeout: UNREADABLE,
+    scan_failed: UNREADABLE,
+    unsupported_file: 'Este arquivo não é uma foto nem um PDF.',
+    file_too_large: TOO_LARGE,
+    payload_too_large: TOO_LARGE,
+    corrupt_file: 'O arquivo está danificado ou incompleto. Baixe de novo ou tire um print.',
+    encrypted_pdf: 'Este PDF tem senha. Abra-o e envie um print.',
+    too_many_pixels: 'A imagem passa de 25 megapixels. Envie uma menor.',
+    too_many_pages: 'O limite é de 10 páginas, ou 3 se forem digitalizadas. Envie um print da sua.',
+    too_much_text: 'Este PDF tem texto demais para uma escala. Envie um print da sua página.',
+  },
+  name: {
+    title: 'Qual destes nomes é o seu?',
+    message: 'Não deu para saber quais plantões são de “{{name}}”. O Provento guarda sua resposta.',
+    changeMessage: 'Os plantões foram lidos para “{{name}}”. O Provento guarda sua resposta.',
+    label: 'Seu nome na escala',
+    required: 'Digite o nome como está escrito na escala.',
+    search: 'Procurar meus plantões',
+  },
+  review: {
+    title: 'Conferir escala',
+    found_zero: 'Nenhum plantão restante',
+    found_one: '{{count}} plantão encontrado',
+    found_other: '{{count}} plantões encontrados',
+    context: '{{month}} · nome: {{name}}',
+    correct: 'Corrigir a leitura',
+    changeMonth: 'Trocar o mês',
+    changeName: 'Trocar o nome',
+    monthTooShort: '{{month}} não tem um destes dias. Corrija ou remova esse plantão primeiro.',
+    tapToCorrect: 'Toque para corrigir',
+    noTimes: 'Sem horário',
+    noValue: 'Sem valor',
+    existing: 'Já lançado',
+    overlap: 'Choca com {{name}}',
+    unnamedOverlap: 'Choca com outro plantão',
+    remove: 'Remover o plantão de {{date}}',
+    removed: 'Plantão removido',
+    problem: 'Plantão de {{date}}: {{message}}',
+    saveAll: 'Salvar todos',
+    saved_one: '{{count}} plantão salvo',
+    saved_other: '{{count}} plantões salvos',
+    updated: 'Escala atualizada',
+  },
+  edit: { title: 'Corrigir plantão', valueHint: 'Em branco, segue os valores da fonte.' },
+  value: {
+    question: 'Quanto {{name}} paga?',
+    prompt: 'Informe uma vez para todos os plantões.',
+    label: 'Valor do plantão de {{duration}}',
+    hint: 'Outras durações são proporcionais. Ele passa a ser o valor padrão da fonte.',
+  },
+  unscheduled: {
+    title: 'Fora desta escala',
+    message: 'Você tem estes plantões lançados. Marque os que quer excluir.',
+  },
+  photo: { title: 'Foto da escala', open: 'Ver a foto', zoom: 'Zoom {{level}}×' },
+};
