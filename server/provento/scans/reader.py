@@ -5,10 +5,14 @@ from datetime import date
 from provento.scans.extraction.images import decode_image
 from provento.scans.extraction.ocr import TextRecognizer
 from provento.scans.extraction.pdf import read_pdf
+from provento.scans.failures import ScanErrorCode, UnreadableFileError
 from provento.scans.file_format import detect_format
 from provento.scans.page import Page
 from provento.scans.shifts.assignment import Assignment
 from provento.scans.shifts.assignments import list_assignments
+
+# The API process searches these for the user, so their number bounds the cost of a request.
+MAX_ASSIGNMENT_COUNT = 10_000
 
 
 class ScheduleReader:
@@ -17,7 +21,10 @@ class ScheduleReader:
 
     def read_schedule(self, content: bytes, reference_date: date) -> list[Assignment]:
         """Return everyone's shifts in an image or PDF; raise UnreadableFileError for a bad file."""
-        return list_assignments(self.extract_pages(content), reference_date)
+        assignments = list_assignments(self.extract_pages(content), reference_date)
+        if len(assignments) > MAX_ASSIGNMENT_COUNT:
+            raise UnreadableFileError(ScanErrorCode.TOO_MUCH_TEXT)
+        return assignments
 
     def extract_pages(self, content: bytes) -> list[Page]:
         if detect_format(content) == "pdf":

@@ -59,6 +59,8 @@ def _initialize_process() -> int:
     # Ctrl-C reaches the whole process group, and the parent decides when the child stops.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     threading.Thread(target=_exit_with_parent, daemon=True).start()
+    # OpenBLAS reserves memory for each core of the host, which would count against the limit.
+    os.environ["OPENBLAS_NUM_THREADS"] = "1"
     # macOS refuses this limit.
     with suppress(ValueError):
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_DATA_BYTES, MAX_DATA_BYTES))

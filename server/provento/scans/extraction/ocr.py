@@ -24,6 +24,7 @@ class TextRecognizer:
     """Holds the loaded models. Not thread-safe: RapidOCR keeps each call's options."""
 
     def __init__(self) -> None:
+        cv2.setNumThreads(THREAD_COUNT)
         self._engine: Any = RapidOCR(
             params={
                 "Global.log_level": "error",

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import closing
+from ctypes import c_double
 
 import pypdfium2 as pdfium
 
@@ -18,6 +19,8 @@ MAX_PAGE_CHARACTER_COUNT = 30_000
 # A scanner app's watermark or a signature stamp is not a text layer.
 MIN_TEXT_LAYER_CHARACTER_COUNT = 200
 RENDER_SIDE_PIXELS = 2400
+# In line heights.
+MAX_LETTER_GAP = 0.13
 
 
 def read_pdf(content: bytes, recognizer: TextRecognizer) -> list[Page]:
@@ -64,9 +67,36 @@ def _read_text_layer(page: pdfium.PdfPage) -> Page:
 def _list_characters(
     text_page: pdfium.PdfTextPage, converter: pdfium.PdfPosConv
 ) -> Iterator[Character]:
+    previous: Character | None = None
+    has_guessed_space = False
     for index in range(text_page.count_chars()):
+        if pdfium.raw.FPDFText_IsGenerated(text_page, index):
+            has_guessed_space = True
+            continue
         text = chr(pdfium.raw.FPDFText_GetUnicode(text_page, index))
-        left, bottom, right, top = text_page.get_charbox(index, loose=True)
+        left, bottom, right, top = _measure_character(text_page, index)
         corners = converter.to_bitmap(left, top), converter.to_bitmap(right, bottom)
         x, y = (Span(*sorted(positions)) for positions in zip(*corners, strict=True))
-        yield Character(text if text.isprintable() else " ", Box(x, y))
+        character = Character(text if text.isprintable() else " ", Box(x, y))
+        # With Type 3 fonts, PDFium guesses line breaks in the middle of words.
+        if has_guessed_space and previous and not _are_touching(previous.box, character.box):
+            yield character._replace(text=" ")
+        yield character
+        previous, has_guessed_space = character, False
+
+
+def _measure_character(text_page: pdfium.PdfTextPage, index: int) -> tuple[float, ...]:
+    """Return (left, bottom, right, top), a line high even in a font that declares no height."""
+    left, bottom, right, top = text_page.get_charbox(index, loose=True)
+    matrix, x, baseline = pdfium.raw.FS_MATRIX(), c_double(), c_double()
+    pdfium.raw.FPDFText_GetMatrix(text_page, index, matrix)
+    pdfium.raw.FPDFText_GetCharOrigin(text_page, index, x, baseline)
+    font_size = pdfium.raw.FPDFText_GetFontSize(text_page, index) * matrix.d
+    if font_size > 0 and matrix.b == 0:
+        bottom, top = baseline.value - 0.25 * font_size, baseline.value + 0.9 * font_size
+    return left, bottom, right, top
+
+
+def _are_touching(left: Box, right: Box) -> bool:
+    tolerance = MAX_LETTER_GAP * left.y.length
+    return max(abs(right.x.start - left.x.end), abs(right.y.center - left.y.center)) < tolerance

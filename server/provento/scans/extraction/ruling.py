@@ -11,6 +11,7 @@ from provento.scans.page import Box, Rule, Rules, Span
 
 MIN_CONTRAST = 9
 MAX_THICKNESS_PIXELS = 7
+MAX_TEXT_COVERAGE = 0.5
 
 
 def detect_rules(pixels: Pixels, text_boxes: Sequence[Box]) -> Rules:
@@ -24,10 +25,17 @@ def detect_rules(pixels: Pixels, text_boxes: Sequence[Box]) -> Rules:
         inset = 0.15 * y.length
         top, bottom = max(0, round(y.start + inset)), max(0, round(y.end - inset))
         text_mask[top:bottom, max(0, round(x.start)) : max(0, round(x.end))] = 1
+    horizontal = _detect_horizontal_rules(gray, text_mask, round(2 * line_height))
+    # OCR boxes may span several cells, so vertical rules are not masked but checked afterwards.
+    vertical = _detect_horizontal_rules(gray.T, np.zeros_like(gray.T), round(1.5 * line_height))
     return Rules(
-        horizontal=_detect_horizontal_rules(gray, text_mask, round(2 * line_height)),
-        vertical=_detect_horizontal_rules(gray.T, np.zeros_like(gray.T), round(1.5 * line_height)),
+        horizontal, tuple(rule for rule in vertical if not _is_letter_stem(rule, text_mask))
     )
+
+
+def _is_letter_stem(rule: Rule, text_mask: Pixels) -> bool:
+    pixels = text_mask[round(rule.extent.start) : round(rule.extent.end), round(rule.position)]
+    return bool(pixels.mean() > MAX_TEXT_COVERAGE)
 
 
 def _detect_horizontal_rules(gray: Pixels, mask: Pixels, min_length: int) -> tuple[Rule, ...]:

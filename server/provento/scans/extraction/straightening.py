@@ -22,8 +22,8 @@ MAX_SAMPLE_COUNT = 12_000
 BINS_PER_LINE = 12
 MAX_SLOPE = 0.3
 MAX_CONVERGENCE = 0.3
-# Columns are weak evidence in plain text, so a correction must beat no correction by this factor.
-MIN_SHARPNESS_GAIN = 1.02
+# Columns are weak evidence in plain text, so a correction must beat no correction by this much.
+MIN_SHARPNESS_GAIN = 0.01
 
 
 def straighten_page(pixels: Pixels, text_quads: Coordinates) -> Pixels:
@@ -99,11 +99,12 @@ def _fit_pencil(points: Coordinates, bin_width: float, default_slope: float) -> 
     def measure_sharpness(pencil: tuple[float, float], width: float) -> float:
         intercepts = (y - pencil[0] * x) / (1 + pencil[1] * x)
         counts = np.bincount(((intercepts - intercepts.min()) / width).astype(int))
-        peaks = np.convolve(counts, (0.25, 0.5, 0.25))
+        peaks = np.convolve(counts, (0.25, 0.5, 0.25))[1:-1]
         # Relative to the local density, or a pencil that compresses the page would look sharper.
-        window = round(2 * BINS_PER_LINE * bin_width / width)
-        density = np.convolve(counts, np.full(window, 1 / window))
-        return float(peaks @ peaks / (density @ density))
+        reach = round(BINS_PER_LINE * bin_width / width)
+        density = np.convolve(counts, np.ones(2 * reach + 1))[reach:-reach] / (2 * reach + 1)
+        # The logarithm keeps one heavy line, such as a header band, from outvoting all the rows.
+        return float(counts @ np.log((peaks + 1) / (density + 1)) / len(points))
 
     best = default
     for fraction, step_count, width_factor in ((1, 41, 2), (1 / 12, 15, 1), (1 / 60, 7, 1)):
@@ -115,5 +116,5 @@ def _fit_pencil(points: Coordinates, bin_width: float, default_slope: float) -> 
         ]
         scores = [measure_sharpness(pencil, bin_width * width_factor) for pencil in candidates]
         best = candidates[int(np.argmax(scores))]
-    is_sharper = max(scores) > MIN_SHARPNESS_GAIN * measure_sharpness(default, bin_width)
+    is_sharper = max(scores) > MIN_SHARPNESS_GAIN + measure_sharpness(default, bin_width)
     return best if is_sharper else default

@@ -93,6 +93,8 @@ def _is_date_run(row: Row, dates: Row) -> bool:
         return False
     days = [parse_date(token.folded).day or 0 for token in dates]
     regular_count = sum(after - before in (1, DAYS_PER_WEEK) for before, after in pairwise(days))
+    if len(set(days)) <= len(days) / 2:
+        return False
     has_content = select_tokens(row[row.index(dates[0]) : row.index(dates[-1])], *_CONTENT_KINDS)
     if has_content:
         return regular_count >= max(3, len(dates) / 2)
@@ -162,4 +164,8 @@ def _extend_run(labels: list[DateLabel], pitch: float, extent: Span) -> list[Dat
             m for m in moved if m.date.month == label.date.month and table.contains(m.box.x.center)
         ]
 
-    return [*extrapolate(labels[0], range(-2, 0)), *labels, *extrapolate(labels[-1], range(1, 3))]
+    # Left of a matrix that starts in mid-month are names, not missed days.
+    before = (
+        extrapolate(labels[0], range(-2, 0)) if slack < pitch or labels[0].date.day <= 3 else []
+    )
+    return [*before, *labels, *extrapolate(labels[-1], range(1, 3))]

@@ -95,13 +95,25 @@ def repair_sequence(labels: Sequence[DateLabel], axis: int) -> list[DateLabel]:
         for pair, days in zip(pairwise(labels), steps, strict=True)
         if days == step
     )
-    kept = [
-        label
-        for index, label in enumerate(labels)
-        if not _is_out_of_order(
-            labels[max(0, index - 2) : index], label, labels[index + 1 : index + 3]
+
+    def is_in_step(before: DateLabel, after: DateLabel) -> bool:
+        step_count = round(measure_distance(before, after) / pitch)
+        return (after.date - before.date).days == max(1, step_count) * step
+
+    def is_plausible(index: int) -> bool:
+        run = labels[max(0, index - 1) : index + 2]
+        is_between = len(run) == 3 and run[0].date <= run[1].date <= run[2].date
+        is_repeated = any(
+            other.date == labels[index].date for other in run if other is not labels[index]
         )
-    ]
+        if is_repeated and len(run) == 3 and is_in_step(run[0], run[2]):
+            return is_in_step(run[0], run[1])
+        return is_between or any(
+            is_in_step(*pair) or (pair[1].date - pair[0].date).days in (0, step)
+            for pair in pairwise(run)
+        )
+
+    kept = [label for index, label in enumerate(labels) if is_plausible(index)]
     repaired = kept[:1]
     for before, after in pairwise(kept):
         step_count = (after.date - before.date).days // step
@@ -119,18 +131,6 @@ def move_label(label: DateLabel, day_count: int, distance: float, axis: int) -> 
     x, y = label.box
     box = Box(x, y.shift(distance)) if axis else Box(x.shift(distance), y)
     return replace(label, date=label.date + timedelta(days=day_count), box=box)
-
-
-def _is_out_of_order(
-    before: Sequence[DateLabel], label: DateLabel, after: Sequence[DateLabel]
-) -> bool:
-    """Tell whether `label` continues none of its neighbors although they continue each other."""
-    is_continuous = any(
-        abs((label.date - other.date).days) in (1, 7) for other in (*before[-1:], *after[:1])
-    )
-    is_between = before and after and before[-1].date < label.date < after[0].date
-    is_ordered = not (before and after) or after[0].date <= before[-1].date
-    return not is_between and not (is_continuous and is_ordered)
 
 
 def _complete_from_heading(

@@ -5,7 +5,7 @@ from collections import defaultdict
 from datetime import date
 from itertools import pairwise
 
-from provento.scans.layout.column_headers import ColumnHeaders, is_header_row
+from provento.scans.layout.column_headers import ColumnHeaders, select_header_rows
 from provento.scans.layout.date_labels import (
     DateLabel,
     WrittenDate,
@@ -40,8 +40,12 @@ def _find_date_tokens(sheet: Sheet) -> list[Token]:
     dates = [token for row in sheet.rows for token in _select_row_dates(row, sheet)]
     if len(dates) >= 3:
         return dates
-    bare_days = select_tokens(sheet.tokens, Kind.DAY)
-    columns = [[day for day in bare_days if _is_aligned(day, first)] for first in bare_days]
+    columns: list[Row] = []
+    for day in select_tokens(sheet.tokens, Kind.DAY):
+        if column := next((column for column in columns if _is_aligned(day, column[-1])), None):
+            column.append(day)
+        else:
+            columns.append([day])
     found = {day for column in columns if _is_increasing(column) for day in column}
     return [token for token in sheet.tokens if token in found or token in dates]
 
@@ -122,7 +126,7 @@ def _split_table(column: Row, extent: Span, sheet: Sheet, reference_date: date) 
     boxes.sort(key=lambda box: box.y.center)
 
     rows = [[token for token in row if extent.contains(token.box.x.center)] for row in sheet.rows]
-    header_rows = [row for row in rows if is_header_row(row, column)]
+    header_rows = select_header_rows(rows, column)
     first_index = max(
         (row[0].row_index for row in header_rows if row[0].row_index < column[0].row_index),
         default=-1,

@@ -19,8 +19,16 @@ def measure_row_spans(labels: Sequence[Box], items: Sequence[Box], rules: Rules)
     if not labels:
         return []
     centers = [label.y.center for label in labels]
-    lines = sorted(item.y.center for item in items)
     height = median(box.y.length for box in (items or labels))
+    # Text above the first label that reaches into its column is a title, not one of its lines.
+    titles = [
+        item.y
+        for item in items
+        if item.y.center < labels[0].y.start and item.x.start < labels[0].x.end
+    ]
+    lines = sorted(
+        item.y.center for item in items if not any(t.contains(item.y.center) for t in titles)
+    )
     bands = [rules.find_cell_y(label) for label in labels]
     is_ruled = [
         band.length < float("inf")

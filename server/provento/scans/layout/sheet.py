@@ -8,6 +8,7 @@ from itertools import pairwise
 
 from provento.scans.layout.rows import Cell, group_rows, stack_pages
 from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, Tokenizer, select_tokens
+from provento.scans.layout.wrapping import join_wrapped_cells
 from provento.scans.notation.hours import Hours, parse_times
 from provento.scans.notation.periods import Legend, parse_legend
 from provento.scans.notation.text import fold_text
@@ -32,19 +33,9 @@ def build_sheet(pages: Sequence[Page]) -> Sheet:
     cells = group_rows(page)
     legend = parse_legend(" | ".join(cell.text for cell in row) for row in cells)
     tokenizer = Tokenizer(legend, has_bare_codes=_has_bare_codes(cells, legend))
-    rows = [
-        _join_times(
-            [
-                token
-                for cell_index, cell in enumerate(row)
-                for token in tokenizer.tokenize_cell(cell, row_index, cell_index)
-            ]
-        )
-        for row_index, row in enumerate(cells)
-    ]
-    return Sheet(
-        _join_stacked_periods([_demote_day_heading(row) for row in rows]), cells, page.rules
-    )
+    cells = join_wrapped_cells(cells, tokenizer.tokenize_rows(cells), page.rules)
+    rows = _join_stacked_periods([_join_times(row) for row in tokenizer.tokenize_rows(cells)])
+    return Sheet([_demote_day_heading(row) for row in rows], cells, page.rules)
 
 
 def _has_bare_codes(cells: list[list[Cell]], legend: Legend) -> bool:
@@ -53,7 +44,7 @@ def _has_bare_codes(cells: list[list[Cell]], legend: Legend) -> bool:
         letter
         for row in cells
         for cell in row
-        for pair in re.findall(r"^(\w\w?) [a-z]{3}|[a-z]{3}\.? (\w\w?)$", fold_text(cell.text))
+        for pair in re.findall(r"^(\w\w?) [a-z][a-z.]|[a-z]{3}\.? (\w\w?)$", fold_text(cell.text))
         for letter in pair
         if letter.isalpha() and letter != "dr"
     ]
@@ -64,11 +55,12 @@ def _has_bare_codes(cells: list[list[Cell]], legend: Legend) -> bool:
 def _join_times(row: Row) -> Row:
     """Turn the two times of "Entrada" and "Saída" columns, or "19h (12h)", into hours."""
     times = select_tokens(row, Kind.TIME)
+    times += [token for token in row if times and token.folded == "24h"]
     if len(times) < 2 or select_tokens(row, Kind.HOURS):
         return row
     first, second = times[:2]
     start, end = parse_times(first.folded)[0], parse_times(second.folded)[0]
-    if first.shares_cell(second) and second.folded in ("6h", "12h"):
+    if second.folded == "24h" or (first.shares_cell(second) and second.folded in ("6h", "12h")):
         end += start
     hours = replace(first, kind=Kind.HOURS, periods=(Hours.from_clock(start, end),))
     return [hours if token is first else token for token in row if token is not second]
@@ -79,7 +71,7 @@ def _demote_day_heading(row: Row) -> Row:
     demoted = [
         token
         for token, following in pairwise(row)
-        if token.folded == "dia"
+        if (token.kind, token.folded) == (Kind.PERIOD_WORD, "dia")
         and (
             following.kind in (Kind.DATE, Kind.DAY, Kind.WEEKDAY, Kind.LABEL)
             or (token is row[0] and following.kind is not Kind.HOURS and len(row) > 2)

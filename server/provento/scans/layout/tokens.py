@@ -53,6 +53,10 @@ def select_tokens(tokens: Iterable[Token], *kinds: Kind) -> list[Token]:
     return [token for token in tokens if token.kind in kinds]
 
 
+def has_title(name: Token) -> bool:
+    return bool(re.match(vocabulary.TITLE_PATTERN, name.folded))
+
+
 _MASK = "\0"
 _NAME_WORD = r"(?!e [a-z]{2}|ou |com )[a-zç][a-zç'º]*+(?:-[a-zç]{3,})?\.?"
 
@@ -61,7 +65,8 @@ _PATTERNS = [
     (kind, pattern and re.compile(pattern))
     for kind, pattern in (
         (Kind.REMARK, vocabulary.REMARK_PATTERN),
-        (Kind.LABEL, rf"^(?:{vocabulary.SOURCE_COLUMN_PATTERN})(?=:|$|/)|{WORD_START}crm\W*\d+"),
+        (Kind.LABEL, rf"^(?:{vocabulary.SOURCE_COLUMN_PATTERN})(?=:|$|/)"),
+        (Kind.LABEL, vocabulary.NUMBERED_LABEL_PATTERN),
         (Kind.INSTITUTION, vocabulary.INSTITUTION_PATTERN),
         (Kind.MONTH, dates.DATE_RANGE_PATTERN),
         (Kind.DATE, dates.NUMERIC_DATE_PATTERN),
@@ -99,7 +104,17 @@ class Tokenizer:
             alternatives.append(rf"{code}(?![.'])")
         self._code_context = re.compile("|".join(alternatives))
 
-    def tokenize_cell(self, cell: Cell, row_index: int, cell_index: int) -> list[Token]:
+    def tokenize_rows(self, rows: list[list[Cell]]) -> list[list[Token]]:
+        return [
+            [
+                token
+                for cell_index, cell in enumerate(row)
+                for token in self._tokenize_cell(cell, row_index, cell_index)
+            ]
+            for row_index, row in enumerate(rows)
+        ]
+
+    def _tokenize_cell(self, cell: Cell, row_index: int, cell_index: int) -> list[Token]:
         text = cell.text
         folded = remaining = fold_text(text)
         tokens: dict[int, Token] = {}

@@ -43,7 +43,8 @@ _CODE = rf"{WORD_START}(?<![\d.])(?P<code>[a-z]{{1,3}}\d{{0,2}}){WORD_END}"
 _LEGEND_ENTRIES = [
     re.compile(pattern)
     for pattern in (
-        rf"{_CODE} ?[=:(|)-]? ?(?P<words>{_DESCRIPTION}*?)[ :(|=-]*(?P<hours>{HOURS_PATTERN})",
+        rf"{_CODE}[ =:(|)>→-]{{0,4}}(?P<words>{_DESCRIPTION}*?)"
+        rf"[ :(|=-]*(?:d[ae]s? )?(?P<hours>{HOURS_PATTERN})",
         rf"{_CODE} ?[=:-] ?(?P<words>[a-zç ]{{3,30}}?)[ :(-]+(?P<hours>{HOURS_PATTERN})",
         rf"(?P<hours>{HOURS_PATTERN})(?P<words>) ?= ?{_CODE}",
         rf"{_CODE} ?[=:-] ?(?P<words>{_DESCRIPTION}+)(?P<hours>)",
@@ -51,7 +52,7 @@ _LEGEND_ENTRIES = [
 ]
 _NAMED_HOURS = re.compile(
     rf"(?P<words>{PERIOD_WORD_PATTERN}(?: ?[e+/] ?{PERIOD_WORD_PATTERN})*)"
-    rf"[ :=(-]*(?:das? )?(?P<hours>{HOURS_PATTERN})"
+    rf"[ :=(-]*(?:d[ae]s? )?(?P<hours>{HOURS_PATTERN})"
 )
 
 
@@ -96,7 +97,9 @@ def parse_legend(lines: Iterable[str]) -> Legend:
                 by_code.setdefault(match["code"], (parse_hours(match["hours"]),))
             elif name := _convert_words_to_code(match["words"]):
                 synonyms.setdefault(match["code"], name)
-    legend = Legend(by_name | by_code)
+    # Hours given for "SD" also apply to "D" and "Diurno".
+    by_alias = {_CODE_ALIASES[code]: by_code[code] for code in by_code if code in _CODE_ALIASES}
+    legend = Legend(by_alias | by_name | by_code)
     return Legend(
         {code: legend.get_code_periods(name) for code, name in synonyms.items()}
         | legend.periods_by_code

@@ -36,11 +36,17 @@ INSTITUTION_PATTERN = (
     rf"(?: ?(?!(?:em |de )?(?:{_INSTITUTION_END}))[a-zç']+{WORD_END}\.?(?:-(?=[a-z]))?)*"
 )
 
+# Numbers that are neither days nor amounts.
+NUMBERED_LABEL_PATTERN = (
+    rf"{WORD_START}(?:crm\W*(?:[a-z]{{2}}\W*)?\d[\d.]*|(?:plantonista|medico|clinico|sala|uti"
+    r"|consultorio|posto|equipe|box|semana|ala) ?0?\d(?![\d:h/-]))"
+)
 SECTOR_PATTERN = match_words(
     r"uti|cti|uco|triagem|sala(?: \w+)?|consultorios?|emergencia|urgencia|enfermarias?|porta"
     r"|ambulatorio|(?:centro|bloco) (?:cirurgico|obstetrico)|clinic[ao]s?|cirurgi(?:a|ao|c[ao])"
     r"|adulto|infantil|neonatal|geral|pediatr\w+|obstetr\w+|ortoped\w+|anestesi\w+|\w+log(?:ia|ista)"
     r"|vermelha|amarela|verde|retaguarda|sobreaviso|rotina|diarista|visita|apoio|refor[cç]o|extra"
+    r"|acolhimento|estabiliza[cç]ao|fluxista|interna[cç]ao|intercorrencias?|regula[cç]ao|trauma"
 )
 LABEL_PATTERN = "|".join(
     (
@@ -50,10 +56,12 @@ LABEL_PATTERN = "|".join(
         PERSON_COLUMN_PATTERN,
         SECTOR_PATTERN,
         match_words(
-            r"datas?|dias?|sem|semana|mes|ano|horarios?|horas?|periodo|entrada|saida|inicio|fim"
+            r"datas?|dia|sem|semana|mes|ano|horarios?|horas?|periodo|entrada|saida|inicio|fim"
             r"|termino|valor|setor|equipe|fun[cç]ao|cargo|vinculo|especialidade|matricula|ch|vag[oa]"
-            r"|feriado|residente|confirmado|reais|crm(?:[ /-]?[a-z]{2}\b)?[ :.-]*[\d.]*"
+            r"|feriado|residente|confirmado|reais|crm|carga|posto|servidor|clt|pj"
         ),
+        # After a word or an initial, "Dias" is a surname.
+        match_words(r"(?<![a-z.] )(?<!\.)dias|n?os dias"),
         r"r\$",
     )
 )

@@ -8,12 +8,12 @@ from provento.scans.layout.date_columns import split_by_date_columns
 from provento.scans.layout.date_rows import split_by_date_rows
 from provento.scans.layout.days import Day
 from provento.scans.layout.sheet import Sheet, build_sheet
-from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, has_title, select_tokens
 from provento.scans.notation import vocabulary
 from provento.scans.notation.amounts import is_explicit_amount, parse_cents
 from provento.scans.page import Page
 from provento.scans.shifts.assignment import Assignment
-from provento.scans.shifts.headings import Headings, has_title
+from provento.scans.shifts.headings import Headings
 from provento.scans.shifts.periods import combine_periods, find_period_tokens
 from provento.scans.shifts.personal_lists import is_personal_list, list_personal_assignments
 

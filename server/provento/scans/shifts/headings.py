@@ -4,7 +4,7 @@ import re
 
 from provento.scans.layout.days import Day
 from provento.scans.layout.sheet import Sheet
-from provento.scans.layout.tokens import Kind, Token, select_tokens
+from provento.scans.layout.tokens import Kind, Token, has_title, select_tokens
 from provento.scans.notation import vocabulary
 
 MAX_OWNER_ROW_DISTANCE = 4
@@ -74,7 +74,3 @@ class Headings:
             and " " in token.text
             and not has_title(token)
         ]
-
-
-def has_title(name: Token) -> bool:
-    return bool(re.match(vocabulary.TITLE_PATTERN, name.folded))

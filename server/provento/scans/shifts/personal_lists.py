@@ -6,11 +6,11 @@ from collections.abc import Iterator
 from provento.scans.layout.days import Day
 from provento.scans.layout.row_labels import group_by_row
 from provento.scans.layout.sheet import Sheet
-from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, has_title, select_tokens
 from provento.scans.notation import vocabulary
 from provento.scans.notation.amounts import is_explicit_amount, parse_cents
 from provento.scans.shifts.assignment import Assignment
-from provento.scans.shifts.headings import Headings, has_title
+from provento.scans.shifts.headings import Headings
 from provento.scans.shifts.periods import combine_periods, find_title_periods
 
 # Hospitals named after a saint or by an acronym, which no person is.
