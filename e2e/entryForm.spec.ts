@@ -81,7 +81,8 @@ test.describe('with a source', () => {
     await fillEntryForm(page, { date: '2027-01-16' });
     await page.getByRole('radio', { name: '24 h' }).tap();
     await expect(getGross(page)).toHaveValue('3,200.00');
-    await fillEntryForm(page, { gross: '999', date: '2027-01-18' });
+    await fillEntryForm(page, { gross: '999' });
+    await fillEntryForm(page, { date: '2027-01-18' });
     await expect(getGross(page)).toHaveValue('999.00');
   });
 

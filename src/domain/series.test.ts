@@ -5,6 +5,7 @@ import {
   copyDraft,
   createSeries,
   listFollowingEntries,
+  listSeriesDates,
   planSeries,
   planSeriesEdit,
   resolveEntry,
@@ -69,6 +70,13 @@ describe('a new series', () => {
     expect(entries.map(({ serviceDate }) => serviceDate)).toEqual(FRIDAY_TO_MONDAY);
     expect(entries[0]).toEqual({ ...entry, seriesId: entries[1].seriesId });
   });
+});
+
+test('repeating an entry of a series again adds only the dates that the series lacks', () => {
+  const entries = buildSeries();
+  const rule = { frequency: 'everyNDays', intervalDays: 1, endDate: '2027-02-02' };
+  const dates = listSeriesDates(createLedger([source], entries), rule, '2027-01-29', entries[0]);
+  expect(dates).toEqual(['2027-01-29', '2027-02-02']);
 });
 
 test('a copy has unpaid payouts', () => {

@@ -11,6 +11,7 @@ import {
 } from './entryDraft';
 import { getSource, type Ledger } from './ledger';
 import { createPayout } from './payouts';
+import { listOccurrences, type RepeatRule } from './recurrence';
 import { hasReceipts } from './status';
 import { compareStrings } from './text';
 import type { CalendarDate, Entry, Source } from './types';
@@ -65,6 +66,27 @@ export function copyDraft(
   };
 }
 
+function listOtherSeriesEntries(ledger: Ledger, entry: Entry): Entry[] {
+  if (entry.seriesId === null) {
+    return [];
+  }
+  return [...ledger.entries.values()].filter(
+    other => other.seriesId === entry.seriesId && other.id !== entry.id,
+  );
+}
+
+/** Returns the dates of `rule`, less those that the current series of `entry` already has. */
+export function listSeriesDates(
+  ledger: Ledger,
+  rule: RepeatRule,
+  startDate: CalendarDate,
+  entry?: Entry,
+): CalendarDate[] {
+  const others = entry ? listOtherSeriesEntries(ledger, entry) : [];
+  const existingDates = new Set(others.map(other => other.serviceDate));
+  return listOccurrences(rule, startDate).filter(date => !existingDates.has(date));
+}
+
 /** Plans a copy of `first.draft` on each of `dates`. A saved `first.entry` stays on its own date. */
 export function planSeries(
   first: PendingEntry,
@@ -89,11 +111,8 @@ export function createSeries(plan: PendingEntry[]): Entry[] {
 
 /** Returns the later entries of the series, by date, except those with a receipt or paid payout. */
 export function listFollowingEntries(ledger: Ledger, entry: Entry): Entry[] {
-  if (entry.seriesId === null) {
-    return [];
-  }
-  return [...ledger.entries.values()]
-    .filter(other => other.seriesId === entry.seriesId && other.serviceDate > entry.serviceDate)
+  return listOtherSeriesEntries(ledger, entry)
+    .filter(other => other.serviceDate > entry.serviceDate)
     .filter(other => !hasReceipts(other) && other.payouts.every(payout => payout.paidAt === null))
     .sort((first, second) => compareStrings(first.serviceDate, second.serviceDate));
 }

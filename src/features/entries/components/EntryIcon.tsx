@@ -3,7 +3,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { isNightShift } from '../../../domain/shifts';
 import type { Entry, EntryType, SourceColor } from '../../../domain/types';
 
-export const ENTRY_TYPE_ICONS: Record<EntryType, IconName> = {
+const ENTRY_TYPE_ICONS: Record<EntryType, IconName> = {
   shift: 'stethoscope',
   procedure: 'needle',
   salary: 'briefcase-outline',

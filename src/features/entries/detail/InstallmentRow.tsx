@@ -90,7 +90,6 @@ export function InstallmentRow({ entry, installment }: { entry: Entry; installme
           <Button
             isCompact
             variant="outline"
-            style={styles.button}
             label={t('common:markReceived')}
             accessibilityLabel={t('detail.markInstallmentReceived', { number })}
             onPress={() => markReceived(entry, installment)}
@@ -116,5 +115,4 @@ const useStyles = createStyles(({ tints }) => ({
     borderRadius: radius.round,
     backgroundColor: tints.primary,
   },
-  button: { paddingHorizontal: 12 },
 }));

@@ -9,12 +9,11 @@ import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { TotalFooter } from '../../../components/TotalFooter';
 import { resolvePayouts } from '../../../domain/entryDraft';
-import { getOwnShareCents } from '../../../domain/ownShare';
+import { getOwnShareCents, getWrittenOffCents } from '../../../domain/ownShare';
 import { listFollowingEntries } from '../../../domain/series';
 import { ENTRY_TYPES } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLedger } from '../../../store/ledgerStore';
-import { ENTRY_TYPE_ICONS } from '../components/EntryIcon';
 import { RefusalBanner } from '../components/RefusalBanner';
 import { SeriesScopeSheet } from '../components/SeriesScopeSheet';
 import type { EntryFormParams } from '../routes';
@@ -39,7 +38,9 @@ export function EntryForm({ params }: { params: EntryFormParams }) {
   const scrollRef = useRef<ScrollView>(null);
   const [followingCount, setFollowingCount] = useState(0);
   const { form, values, draft, entry, setValues } = state;
-  const ownCents = getOwnShareCents({ ...draft, payouts: resolvePayouts(draft, entry) });
+  const ownCents =
+    getOwnShareCents({ ...draft, payouts: resolvePayouts(draft, entry) }) -
+    (entry ? getWrittenOffCents(entry) : 0);
 
   const submit = form.handleSubmit(
     async () => {
@@ -84,7 +85,6 @@ export function EntryForm({ params }: { params: EntryFormParams }) {
             key={type}
             role="radio"
             label={t(`common:entryTypes.${type}`)}
-            icon={type === values.type ? ENTRY_TYPE_ICONS[type] : undefined}
             isSelected={type === values.type}
             onPress={() => setValues({ type })}
           />

@@ -63,6 +63,7 @@ export function GrossField({ state }: { state: EntryFormState }) {
             value={text}
             placeholder={formatAmount(0)}
             inputMode="decimal"
+            autoComplete="off"
             maxLength={MAX_LENGTH}
             selectTextOnFocus
             maxFontSizeMultiplier={MAX_FONT_SCALE}

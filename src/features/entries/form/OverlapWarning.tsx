@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { getSource } from '../../../domain/ledger';
 import { findOverlappingShifts } from '../../../domain/overlaps';
-import { listOccurrences } from '../../../domain/recurrence';
+import { listSeriesDates } from '../../../domain/series';
 import { useLedger } from '../../../store/ledgerStore';
 import { formatShiftTimes } from '../formatShiftTimes';
 import { useShortDate } from '../hooks/useShortDate';
@@ -17,7 +17,7 @@ export function OverlapWarning({ state }: { state: EntryFormState }) {
   if (type !== 'shift') {
     return null;
   }
-  const dates = repeat ? listOccurrences(repeat, serviceDate) : [serviceDate];
+  const dates = repeat ? listSeriesDates(ledger, repeat, serviceDate, state.entry) : [serviceDate];
   const overlaps = new Set(
     dates.flatMap(date =>
       findOverlappingShifts(ledger, { serviceDate: date, times }, state.entry?.id),

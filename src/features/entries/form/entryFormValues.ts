@@ -65,7 +65,7 @@ function toValues(draft: EntryDraft, language: Language, source?: Source): Entry
 
 /** Once money has arrived, correcting the date or times must not change the amounts. */
 export function getEditValues(ledger: Ledger, entry: Entry, language: Language): EntryFormValues {
-  const source = hasReceipts(entry) ? undefined : getSource(ledger, entry.sourceId);
+  const source = hasReceipts(entry) ? undefined : ledger.sources.get(entry.sourceId);
   return toValues(toDraft(entry), language, source);
 }
 

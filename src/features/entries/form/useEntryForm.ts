@@ -9,6 +9,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useLedger } from '../../../store/ledgerStore';
+import { useRefusedOperation } from '../../../store/syncStatusStore';
 import type { EntryFormParams } from '../routes';
 import {
   type EntryFormValues,
@@ -50,9 +51,12 @@ export function useEntryForm({
   // If another device deletes the entry meanwhile, saving restores it with the user's changes.
   const [initialEntry] = useState(() => findEntry(entryId));
   const entry = findEntry(entryId) ?? initialEntry;
+  const refused = useRefusedOperation(entryId)?.operation;
   const [defaultValues] = useState(() => {
     if (entry) {
-      return getEditValues(ledger, entry, language);
+      // The ledger leaves out an edit that conflicts with a receipt, but the user must not lose it.
+      const edited = refused?.type === 'upsertEntry' ? refused.entry : entry;
+      return getEditValues(ledger, edited, language);
     }
     const original = findEntry(duplicateId);
     const date = serviceDate ?? today;

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { sumBy } from '../../../domain/collections';
 import { resolvePayouts } from '../../../domain/entryDraft';
 import { getOwnShareCents } from '../../../domain/ownShare';
-import { listOccurrences, validateRepeatRule } from '../../../domain/recurrence';
-import { planSeries } from '../../../domain/series';
+import { validateRepeatRule } from '../../../domain/recurrence';
+import { listSeriesDates, planSeries } from '../../../domain/series';
 import { compareStrings } from '../../../domain/text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useLedger } from '../../../store/ledgerStore';
 import { useShortDate } from '../hooks/useShortDate';
 import type { RepeatSettings } from './repeatSettings';
 import type { EntryFormState } from './useEntryForm';
@@ -20,11 +21,12 @@ export function useRepeatPreview(
   const { t } = useTranslation(['entries', 'common']);
   const { formatMoney } = useFormatters();
   const formatShortDate = useShortDate();
+  const ledger = useLedger();
   const error = validateRepeatRule(settings, draft.serviceDate);
   if (error) {
     return { error: t(`errors.${error}`) };
   }
-  const dates = listOccurrences(settings, draft.serviceDate);
+  const dates = listSeriesDates(ledger, settings, draft.serviceDate, entry);
   const drafts = source
     ? planSeries({ draft, entry }, source, dates).map(pending => pending.draft)
     : dates.map(serviceDate => ({ ...draft, serviceDate }));

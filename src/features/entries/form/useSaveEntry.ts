@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { validateDraft } from '../../../domain/entryValidation';
-import { listOccurrences } from '../../../domain/recurrence';
 import {
   createSeries,
+  listSeriesDates,
   type PendingEntry,
   planSeries,
   planSeriesEdit,
   resolveEntry,
 } from '../../../domain/series';
-import type { Entry } from '../../../domain/types';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
@@ -29,11 +28,8 @@ export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Pro
 
   function planEntries(scope: SeriesScope): PendingEntry[] {
     if (values.repeat && source) {
-      return planSeries(
-        { draft, entry },
-        source,
-        listOccurrences(values.repeat, draft.serviceDate),
-      );
+      const dates = listSeriesDates(ledger, values.repeat, draft.serviceDate, entry);
+      return planSeries({ draft, entry }, source, dates);
     }
     return entry && scope === 'following'
       ? planSeriesEdit(ledger, entry, draft)
@@ -58,7 +54,7 @@ export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Pro
       form.setError('root', { message });
       return;
     }
-    const entries: Entry[] = values.repeat ? createSeries(plan) : plan.map(resolveEntry);
+    const entries = values.repeat ? createSeries(plan) : plan.map(resolveEntry);
     const isSaved = await saveChanges(
       entries.map(saved => ({ type: 'upsertEntry', entry: saved })),
       { message: t('toasts.saved', { count: entries.length }), canUndo: entries.length > 1 },

@@ -18,7 +18,8 @@ interface EntryListHeaderProps {
 
 export function EntryListHeader({ list, month, onMonthChange }: EntryListHeaderProps) {
   const { t } = useTranslation(['entries', 'common']);
-  const caption = t('list.caption', { entries: t('common:entryCount', { count: list.count }) });
+  const entries = t('common:entryCount', { count: list.count });
+  const caption = list.count > 0 ? t('list.caption', { entries }) : entries;
   return (
     <>
       <View style={styles.card}>
