@@ -3,6 +3,7 @@ import type { AuthSession } from '../../src/api/endpoints/auth';
 import type { Timestamp } from '../../src/domain/types';
 import type { Clock } from '../../src/services/types';
 import { createTestId } from '../builders';
+import { FakeScanReader } from './FakeScanReader';
 import { ServerLedger } from './ServerLedger';
 import { HttpError } from './types';
 
@@ -19,6 +20,7 @@ export interface User {
 
 /** The state of the in-memory API. */
 export class Database {
+  readonly scanReader = new FakeScanReader();
   readonly usersById = new Map<string, User>();
   readonly userIdsByToken = new Map<string, string>();
 

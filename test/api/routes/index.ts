@@ -2,6 +2,7 @@ import type { Route } from '../types';
 import { ACCOUNT_ROUTES } from './account';
 import { AUTH_ROUTES } from './auth';
 import { HEALTH_ROUTES } from './health';
+import { SCAN_ROUTES } from './scans';
 import { SYNC_ROUTES } from './sync';
 
 /** One file for each router of the server. */
@@ -9,5 +10,6 @@ export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
   ...AUTH_ROUTES,
   ...HEALTH_ROUTES,
+  ...SCAN_ROUTES,
   ...SYNC_ROUTES,
 ];
