@@ -1,7 +1,7 @@
 import type { sources as english } from '../en/sources';
 
 export const sources: typeof english = {
-  title: 'Fontes pagadoras',
+  title: 'Fontes',
   addSource: 'Adicionar fonte',
   newSource: 'Nova fonte pagadora',
   editSource: 'Editar fonte',
@@ -80,7 +80,7 @@ export const sources: typeof english = {
     nameRequired: 'Informe o nome.',
     nameTooLong: 'Use no máximo {{max}} caracteres.',
     nameTaken: 'Você já tem uma fonte com esse nome.',
-    nameArchived: 'Uma fonte arquivada tem esse nome. Desarquive em Fontes pagadoras ou use outro.',
+    nameArchived: 'Uma fonte arquivada tem esse nome. Desarquive em Fontes ou use outro.',
     invalidTaxId: 'CPF ou CNPJ inválido. Confira os dígitos.',
     outOfRange: 'Informe um número inteiro de {{min}} a {{max}}.',
     invalidAmount: 'Informe um valor como 1.200,00 ou deixe em branco.',

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FloatingButton } from '../../../components/FloatingButton';
 import { Header } from '../../../components/Header';
 import { HideAmountsButton } from '../../../components/HideAmountsButton';
+import { IconButton } from '../../../components/IconButton';
 import { LedgerGate } from '../../../components/LedgerGate';
 import { Screen } from '../../../components/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -15,11 +15,14 @@ export function SourcesScreen() {
   const navigation = useAppNavigation();
   const hasSources = useLedger().sources.size > 0;
   const addSource = () => navigation.navigate('SourceForm');
+  const actions = (
+    <>
+      <HideAmountsButton />
+      <IconButton icon="plus" label={t('addSource')} onPress={addSource} />
+    </>
+  );
   return (
-    <Screen
-      header={<Header title={t('title')} actions={<HideAmountsButton />} />}
-      floatingButton={hasSources && <FloatingButton label={t('addSource')} onPress={addSource} />}
-    >
+    <Screen header={<Header title={t('title')} actions={hasSources && actions} />}>
       <LedgerGate skeletonHeights={[100, 72, 260]}>
         {hasSources ? (
           <YieldRankingList />
