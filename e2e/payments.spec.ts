@@ -105,7 +105,7 @@ test('a write-off above the own share offers to edit the payout', async ({ page,
   await openRecordPayment(page, account, buildShifts(1, { payouts }));
   await getField(page, 'Amount that arrived').fill('900');
   await getButton(page, 'Put the remainder in Written off').tap();
-  await expect(page.getByText('Your share would be -R$200.00')).toBeVisible();
+  await expect(page.getByText('Your share would be negative: -R$200.00')).toBeVisible();
   await getButton(page, 'Edit payout').tap();
   await expect(page.getByRole('heading', { name: 'Edit entry' })).toBeVisible();
 });

@@ -26,7 +26,7 @@ export const payments = {
     assignRemainder: 'Put the remainder in {{label}}',
     stillOwed: 'Still owed',
     ownShare: 'Your share',
-    negativeShare: 'Your share would be {{amount}}',
+    negativeShare: 'Your share would be negative:\n{{amount}}',
     negativeShareMessage:
       '{{item}}: the write-off is more than you keep after the colleague payout.',
     editPayout: 'Edit payout',
@@ -61,7 +61,7 @@ export const payments = {
   receipts: {
     title: 'Receipts',
     open: 'Open',
-    owed: 'Owed',
+    owed: 'Owed: {{amount}}',
     arrived: 'Arrived',
     settled: 'Settled',
     add: 'Add receipt',

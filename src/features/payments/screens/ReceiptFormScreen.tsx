@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { ListRow } from '../../../components/ListRow';
-import { Money } from '../../../components/Money';
 import { Screen } from '../../../components/Screen';
 import { SourceDot } from '../../../components/SourceDot';
 import { Text } from '../../../components/Text';
@@ -36,7 +35,7 @@ export function ReceiptFormScreen({ route }: ScreenProps<'ReceiptForm'>) {
 function ReceiptForm({ item, editedReceipt }: { item: PaymentItem; editedReceipt?: Receipt }) {
   const { entry, installment } = item;
   const { t } = useTranslation(['payments', 'common']);
-  const { formatDate } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
   const source = getSource(useLedger(), entry.sourceId);
@@ -82,13 +81,10 @@ function ReceiptForm({ item, editedReceipt }: { item: PaymentItem; editedReceipt
           title={source.name}
           subtitle={[getItemTitle(item, formatDate), ...listItemDetails(item)].join(' · ')}
           leading={<SourceDot color={source.color} />}
-          trailing={
-            <>
-              <Money cents={openCents} />
-              <Text variant="caption" color="textSecondary">
-                {t('receipts.owed')}
-              </Text>
-            </>
+          detail={
+            <Text variant="strong" color="info" isTabular>
+              {t('receipts.owed', { amount: formatMoney(openCents) })}
+            </Text>
           }
         />
       </ListCard>
