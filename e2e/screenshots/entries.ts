@@ -78,6 +78,7 @@ scene('entry-form', async ({ page, t, today, capture }) => {
   await tapButton(page, t('dashboard:actions.add'));
   await capture('new');
   await tapButton(page, t('entries:payout.addLabel'));
+  await capture('payout-empty');
   await page.getByRole('radio', { name: t('entries:payout.percent') }).tap();
   await page.getByRole('textbox', { name: t('entries:payout.percentField') }).fill('25');
   await capture('payout');
@@ -125,9 +126,12 @@ scene('entry-series', async ({ page, t, today, capture }) => {
 scene('entry-limits', async ({ page, t, today, capture }) => {
   const entry = { ...buildProcedure(today, 333333333, LONG_NAME), method: 'payslip' as const };
   await openEntries(page, t, await createAccountWith([entry], buildSource({ name: LONG_NAME })));
+  await getEntryRows(page).scrollIntoViewIfNeeded();
   await capture('list');
   await getEntryRows(page).tap();
   await capture('detail');
+  await page.getByTestId('payout-row').scrollIntoViewIfNeeded();
+  await capture('installments');
   await tapButton(page, t('common:edit'));
   await capture('form');
   await page

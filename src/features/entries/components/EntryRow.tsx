@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { Money } from '../../../components/Money';
 import { Text } from '../../../components/Text';
@@ -9,7 +10,9 @@ import type { Entry } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useLedgerStore } from '../../../store/ledgerStore';
+import { spacing } from '../../../theme';
 import { formatShiftTimes } from '../formatShiftTimes';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { EntryIcon } from './EntryIcon';
 import { StatusBadge } from './StatusBadge';
 
@@ -42,6 +45,7 @@ export const EntryRow = memo(function EntryRowView({
   const { t } = useTranslation(['entries', 'common']);
   const { formatDuration } = useFormatters();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const source = useLedgerStore(state => state.ledger.sources.get(entry.sourceId));
   const times = formatShiftTimes(entry);
   const count = entry.installments.length;
@@ -54,6 +58,12 @@ export const EntryRow = memo(function EntryRowView({
           count > 1 && t('installmentCount', { count }),
         ];
   const noteLine = (showsNote || entry.type === 'procedure') && entry.note?.split('\n')[0];
+  const figures = (
+    <>
+      <Money cents={cents} />
+      {badge}
+    </>
+  );
   return (
     <ListRow
       testID="entry-row"
@@ -61,24 +71,29 @@ export const EntryRow = memo(function EntryRowView({
       title={source?.name ?? ''}
       subtitle={subtitle ?? description.filter(Boolean).join(' · ')}
       detail={
-        noteLine ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={{ maxWidth: '100%' }}
-          >
-            {noteLine}
-          </Text>
-        ) : null
-      }
-      trailing={
         <>
-          <Money cents={cents} />
-          {badge}
+          {noteLine ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.note}>
+              {noteLine}
+            </Text>
+          ) : null}
+          {isNarrow && <View style={styles.figures}>{figures}</View>}
         </>
       }
+      trailing={!isNarrow && figures}
       onPress={onPress ?? (() => navigation.navigate('EntryDetail', { entryId: entry.id }))}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  note: { maxWidth: '100%' },
+  figures: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -18,6 +17,7 @@ import { createStyles, radius } from '../../../theme';
 import { useMarkReceived } from '../../payments/hooks/useMarkReceived';
 import { InstallmentBadge } from '../components/StatusBadge';
 import { useShortDate } from '../hooks/useShortDate';
+import { ButtonRow } from './ButtonRow';
 
 export function InstallmentRow({ entry, installment }: { entry: Entry; installment: Installment }) {
   const styles = useStyles();
@@ -56,52 +56,50 @@ export function InstallmentRow({ entry, installment }: { entry: Entry; installme
     }
   }
 
-  return (
-    <ListRow
-      testID="installment-row"
-      leading={
-        <View style={styles.marker}>
-          {receivedDate ? (
-            <Icon name="check" size={18} color="primary" />
-          ) : (
-            <Text variant="strong" color="primary" maxFontSizeMultiplier={1.2}>
-              {number}
-            </Text>
-          )}
-        </View>
-      }
-      title={formatMoney(amountCents)}
-      subtitle={lines.filter(Boolean).join('\n')}
-      detail={
-        getInstallmentStatus(installment, today) === 'overdue' && (
-          <InstallmentBadge installment={installment} />
-        )
-      }
-      action={
-        receivedDate ? (
-          <IconButton
-            icon="undo-variant"
-            size={20}
-            color="textSecondary"
-            label={t('detail.reverseInstallment', { number })}
-            onPress={reverseReceipts}
-          />
+  const rowProps = {
+    testID: 'installment-row',
+    leading: (
+      <View style={styles.marker}>
+        {receivedDate ? (
+          <Icon name="check" size={18} color="primary" />
         ) : (
-          <Button
-            isCompact
-            variant="outline"
-            label={t('common:markReceived')}
-            accessibilityLabel={t('detail.markInstallmentReceived', { number })}
-            onPress={() => markReceived(entry, installment)}
-          />
-        )
+          <Text variant="strong" color="primary" maxFontSizeMultiplier={1.2}>
+            {number}
+          </Text>
+        )}
+      </View>
+    ),
+    title: formatMoney(amountCents),
+    subtitle: lines.filter(Boolean).join('\n'),
+    onPress: () =>
+      navigation.navigate('InstallmentReceipts', {
+        entryId: entry.id,
+        installmentId: installment.id,
+      }),
+  };
+  const isOverdue = getInstallmentStatus(installment, today) === 'overdue';
+  return receivedDate ? (
+    <ListRow
+      {...rowProps}
+      action={
+        <IconButton
+          icon="undo-variant"
+          size={20}
+          color="textSecondary"
+          label={t('detail.reverseInstallment', { number })}
+          onPress={reverseReceipts}
+        />
       }
-      onPress={() =>
-        navigation.navigate('InstallmentReceipts', {
-          entryId: entry.id,
-          installmentId: installment.id,
-        })
-      }
+    />
+  ) : (
+    <ButtonRow
+      {...rowProps}
+      detail={isOverdue && <InstallmentBadge installment={installment} />}
+      button={{
+        label: t('common:markReceived'),
+        accessibilityLabel: t('detail.markInstallmentReceived', { number }),
+        onPress: () => markReceived(entry, installment),
+      }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { DateWheelSheet } from '../../../components/form/DateWheelSheet';
 import { IconButton } from '../../../components/IconButton';
 import { IconCircle } from '../../../components/IconCircle';
@@ -13,6 +12,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useToday } from '../../../hooks/useToday';
 import { useShortDate } from '../hooks/useShortDate';
+import { ButtonRow } from './ButtonRow';
 
 /** A payout with "Mark paid". Once it is paid, a tap edits the payment date. */
 export function PayoutRow({ entry, payout }: { entry: Entry; payout: Payout }) {
@@ -29,20 +29,16 @@ export function PayoutRow({ entry, payout }: { entry: Entry; payout: Payout }) {
 
   if (paidAt === null) {
     return (
-      <ListRow
+      <ButtonRow
         testID="payout-row"
         leading={<IconCircle icon="account-outline" tone="warning" />}
         title={name}
         subtitle={t('detail.payoutOwed', { amount })}
-        action={
-          <Button
-            isCompact
-            variant="outline"
-            label={t('common:markPaid')}
-            accessibilityLabel={t('detail.markPayoutPaid', { name })}
-            onPress={() => savePaidAt(today, t('toasts.payoutPaid'))}
-          />
-        }
+        button={{
+          label: t('common:markPaid'),
+          accessibilityLabel: t('detail.markPayoutPaid', { name }),
+          onPress: () => savePaidAt(today, t('toasts.payoutPaid')),
+        }}
       />
     );
   }

@@ -12,6 +12,7 @@ import { formatPercent } from '../../../domain/money';
 import { createPayout, type PayoutTerms } from '../../../domain/payouts';
 import type { Payout } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useShortDate } from '../hooks/useShortDate';
 import { PayoutSheet } from './PayoutSheet';
 import type { EntryFormState } from './useEntryForm';
@@ -21,6 +22,7 @@ export function PayoutsSection({ state }: { state: EntryFormState }) {
   const { t } = useTranslation('entries');
   const { language } = useFormatters();
   const formatShortDate = useShortDate();
+  const isNarrow = useIsNarrow();
   const [sheet, setSheet] = useState<{ payout?: Payout } | null>(null);
   const payouts = resolvePayouts(draft, entry);
   const error = getError('payouts');
@@ -60,7 +62,8 @@ export function PayoutsSection({ state }: { state: EntryFormState }) {
               leading={<IconCircle icon="account-outline" tone="warning" />}
               title={payout.colleagueName}
               subtitle={describePayout(payout)}
-              trailing={<Money cents={payout.amountCents} />}
+              detail={isNarrow && <Money cents={payout.amountCents} />}
+              trailing={!isNarrow && <Money cents={payout.amountCents} />}
               action={
                 <IconButton
                   icon="close"

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -99,17 +99,18 @@ export function useEntryForm({
     setValues({ sourceId, times });
   }
 
-  const [newSourceId, setNewSourceId] = useState<string | null>(null);
+  const newSourceIdRef = useRef<string | null>(null);
   useEffect(() => {
+    const newSourceId = newSourceIdRef.current;
     if (newSourceId && ledger.sources.has(newSourceId)) {
-      setNewSourceId(null);
+      newSourceIdRef.current = null;
       selectSource(newSourceId);
     }
   });
 
   function createSource() {
     const id = createUuid();
-    setNewSourceId(id);
+    newSourceIdRef.current = id;
     navigation.navigate('SourceForm', { newSourceId: id });
   }
 

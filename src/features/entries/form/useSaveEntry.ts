@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { validateDraft } from '../../../domain/entryValidation';
 import {
@@ -25,6 +26,8 @@ export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Pro
   const ledger = useLedger();
   const saveChanges = useSaveChanges();
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  // Stays set after a save, because the form can still be tapped while it closes.
+  const isSavingRef = useRef(false);
 
   function planEntries(scope: SeriesScope): PendingEntry[] {
     if (values.repeat && source) {
@@ -48,6 +51,9 @@ export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Pro
   }
 
   return async function saveEntry(scope) {
+    if (isSavingRef.current) {
+      return;
+    }
     const plan = planEntries(scope);
     const message = describeFirstError(plan);
     if (message) {
@@ -55,10 +61,12 @@ export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Pro
       return;
     }
     const entries = values.repeat ? createSeries(plan) : plan.map(resolveEntry);
+    isSavingRef.current = true;
     const isSaved = await saveChanges(
       entries.map(saved => ({ type: 'upsertEntry', entry: saved })),
       { message: t('toasts.saved', { count: entries.length }), canUndo: entries.length > 1 },
     );
+    isSavingRef.current = isSaved;
     if (isSaved) {
       allowLeaving();
       navigation.goBack();

@@ -50,7 +50,6 @@ export function EntriesScreen() {
   const [chosenMonth, setChosenMonth] = useState<Month | null>(null);
   const month = chosenMonth ?? currentMonth;
   const list = useEntryList(month);
-  const isMonthEmpty = list.count === 0 && !list.isFiltered;
 
   function addEntry() {
     navigation.navigate('EntryForm', month === currentMonth ? {} : { serviceDate: `${month}-01` });
@@ -68,7 +67,7 @@ export function EntriesScreen() {
       }
       floatingButton={
         isLedgerReady &&
-        !isMonthEmpty && <FloatingButton label={t('addEntry')} onPress={addEntry} />
+        list.count > 0 && <FloatingButton label={t('addEntry')} onPress={addEntry} />
       }
     >
       <LedgerGate skeletonHeights={[100, 48, 36, 132, 66, 66]}>
