@@ -2,7 +2,15 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from enum import IntEnum
 from typing import NamedTuple
+
+
+class Axis(IntEnum):
+    """The index of a Box's span."""
+
+    X = 0
+    Y = 1
 
 
 class Span(NamedTuple):

@@ -137,3 +137,26 @@ def test_roster_without_periods_gives_shifts_without_hours():
         Bia Prado    Ana Souza    Rui Melo
     """
     assert read_shifts(page) == ["2027-03-02"]
+
+
+def test_period_spelled_downward_is_one_label():
+    page = """
+             1/mar        8/mar        15/mar
+        _________________________________________
+        N    Ana Souza    Rui Melo     Eva Reis
+        O
+        I
+        T    Bia Prado    Ana Souza    Rui Melo
+        E
+        _________________________________________
+    """
+    assert read_shifts(page) == ["2027-03-01 19:00-07:00", "2027-03-08 19:00-07:00"]
+
+
+def test_dia_beside_names_is_the_day_period():
+    page = """
+                 1/mar        8/mar        15/mar
+        Dia      Ana Souza    Rui Melo     Eva Reis
+        Noite    Bia Prado    Ana Souza    Rui Melo
+    """
+    assert read_shifts(page) == ["2027-03-01 07:00-19:00", "2027-03-08 19:00-07:00"]

@@ -145,3 +145,13 @@ def test_day_off_beside_a_name_cancels_the_shift():
         02/03    Bia Prado             Ana Souza
     """
     assert read_shifts(page) == ["2027-03-02 19:00-07:00"]
+
+
+def test_period_spans_numbered_columns():
+    page = """
+                          Diurno                            Noturno
+        Data     Plantonista 1    Plantonista 2    Plantonista 1    Plantonista 2
+        01/03    Bia Prado        Ana Souza        Rui Melo         Eva Reis
+        02/03    Bia Prado        Eva Reis         Ana Souza        Rui Melo
+    """
+    assert read_shifts(page) == ["2027-03-01 07:00-19:00", "2027-03-02 19:00-07:00"]

@@ -54,7 +54,7 @@ class TextRecognizer:
     def _locate_text(self, pixels: Pixels) -> Coordinates:
         """Return the corners of each line of text, detected on a small copy."""
         height, width = pixels.shape[:2]
-        scale = PREVIEW_SIDE_PIXELS / max(height, width)
+        scale = min(1, PREVIEW_SIDE_PIXELS / max(height, width))
         size = [max(MIN_SIDE_PIXELS, round(side * scale)) for side in (width, height)]
         preview = cv2.resize(pixels, size, interpolation=cv2.INTER_AREA)
         quads = getattr(self._engine(preview, use_det=True, use_rec=False), "boxes", None)

@@ -17,7 +17,7 @@ from provento.scans.layout.sheet import Row, Sheet
 from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
 from provento.scans.notation.dates import list_weekdays_by_initial, parse_date, parse_weekday
 from provento.scans.notation.text import fold_text
-from provento.scans.page import Box, Span
+from provento.scans.page import Axis, Box, Span
 
 DAYS_PER_WEEK = 7
 _CONTENT_KINDS = (Kind.NAME, Kind.TIME, Kind.AMOUNT, Kind.INSTITUTION, *PERIOD_KINDS)
@@ -47,7 +47,7 @@ def find_date_headers(sheet: Sheet, reference_date: date) -> list[DateHeader]:
     dates = resolve_dates(written, sheet, reference_date)
     runs = {
         row[0].row_index: repair_sequence(
-            [DateLabel(dates[t], t.box) for t in row if t in dates], 0
+            [DateLabel(dates[t], t.box) for t in row if t in dates], Axis.X
         )
         for row in rows
     }
@@ -159,7 +159,7 @@ def _extend_run(labels: list[DateLabel], pitch: float, extent: Span) -> list[Dat
     table = Span(extent.start - slack, extent.end + slack)
 
     def extrapolate(label: DateLabel, counts: range) -> list[DateLabel]:
-        moved = (move_label(label, count, count * pitch, 0) for count in counts)
+        moved = (move_label(label, count, count * pitch, Axis.X) for count in counts)
         return [
             m for m in moved if m.date.month == label.date.month and table.contains(m.box.x.center)
         ]

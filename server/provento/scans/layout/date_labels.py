@@ -11,7 +11,7 @@ from typing import NamedTuple
 from provento.scans.layout.sheet import Sheet
 from provento.scans.layout.tokens import Kind, Token, select_tokens
 from provento.scans.notation.dates import PartialDate, parse_date, parse_month
-from provento.scans.page import Box
+from provento.scans.page import Axis, Box
 from provento.schemas import MAX_DATE, MIN_DATE
 
 MIN_WEEKDAY_AGREEMENT = 0.7
@@ -80,8 +80,8 @@ def resolve_dates(
     return attempts[0]
 
 
-def repair_sequence(labels: Sequence[DateLabel], axis: int) -> list[DateLabel]:
-    """In a daily or weekly run of labels along `axis` (0 is x), replace misread and missed ones."""
+def repair_sequence(labels: Sequence[DateLabel], axis: Axis) -> list[DateLabel]:
+    """In a daily or weekly run of labels along `axis`, replace misread and missed ones."""
     steps = [(after.date - before.date).days for before, after in pairwise(labels)]
     step, count = Counter(steps).most_common(1)[0] if steps else (0, 0)
     if step not in (1, 7) or count < max(2, 0.6 * len(steps)):
@@ -127,9 +127,9 @@ def repair_sequence(labels: Sequence[DateLabel], axis: int) -> list[DateLabel]:
     return repaired
 
 
-def move_label(label: DateLabel, day_count: int, distance: float, axis: int) -> DateLabel:
+def move_label(label: DateLabel, day_count: int, distance: float, axis: Axis) -> DateLabel:
     x, y = label.box
-    box = Box(x, y.shift(distance)) if axis else Box(x.shift(distance), y)
+    box = Box(x, y.shift(distance)) if axis is Axis.Y else Box(x.shift(distance), y)
     return replace(label, date=label.date + timedelta(days=day_count), box=box)
 
 

@@ -15,11 +15,10 @@ from provento.scans.layout.date_labels import (
 )
 from provento.scans.layout.days import Day
 from provento.scans.layout.headers import measure_row_spans
-from provento.scans.layout.row_labels import group_by_row
 from provento.scans.layout.sheet import Row, Sheet
-from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, group_by_row, select_tokens
 from provento.scans.notation.dates import parse_date, parse_weekday
-from provento.scans.page import Span
+from provento.scans.page import Axis, Span
 
 _CONTENT_KINDS = (Kind.NAME, Kind.INSTITUTION, Kind.AMOUNT, Kind.MARK, *PERIOD_KINDS)
 
@@ -119,10 +118,16 @@ def _opens_table(token: Token, sheet: Sheet) -> bool:
 def _split_table(column: Row, extent: Span, sheet: Sheet, reference_date: date) -> list[Day]:
     dates = _resolve_column(column, sheet, reference_date)
     lines = group_by_row(column)
-    # A date that failed its check still takes its lines, which must not pass to its neighbor.
-    labels = repair_sequence([DateLabel(dates[t], t.box) for t, *_ in lines if t in dates], 1)
+    firsts = [line[0] for line in lines]
+    checked = [DateLabel(dates[token], token.box) for token in firsts if token in dates]
+    labels = repair_sequence(checked, Axis.Y)
     boxes = [label.box for label in labels]
-    boxes += [t.box for t, *_ in lines if not any(b.y.contains(t.box.y.center) for b in boxes)]
+    # A date that failed its check still takes its lines, which must not pass to its neighbor.
+    boxes += [
+        token.box
+        for token in firsts
+        if not any(box.y.contains(token.box.y.center) for box in boxes)
+    ]
     boxes.sort(key=lambda box: box.y.center)
 
     rows = [[token for token in row if extent.contains(token.box.x.center)] for row in sheet.rows]

@@ -56,9 +56,8 @@ def find_column_indexes(item: Box, headers: Sequence[Box], rules: Rules) -> list
     cell = rules.find_cell_x(item)
     inside = [index for index, header in enumerate(headers) if cell.contains(header.x.center)]
     if cell.length < float("inf") and len(inside) > 1:
-        middle = Span(headers[inside[0]].x.center, headers[inside[-1]].x.center)
-        is_divided = rules.find_cell_x(headers[inside[0]]).end < middle.end
-        if is_divided and abs(item.x.center - middle.center) < 0.1 * middle.length:
+        is_divided = rules.find_cell_x(headers[inside[0]]).end < headers[inside[-1]].x.center
+        if is_divided and abs(item.x.center - cell.center) < 0.05 * cell.length:
             return inside
 
     header_cells = [rules.find_cell_x(header) for header in headers]

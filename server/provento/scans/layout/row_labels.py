@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from provento.scans.layout.date_headers import DateHeader
 from provento.scans.layout.headers import measure_row_spans
-from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, group_by_row, select_tokens
 from provento.scans.page import Box, Rules, Span
 
 
@@ -54,14 +54,6 @@ class RowLabels:
         return cell.length < float("inf") and is_divided and is_centered and neighbors == [token]
 
 
-def group_by_row(tokens: Sequence[Token]) -> list[list[Token]]:
-    """Return `tokens` as lines, top to bottom."""
-    lines: dict[int, list[Token]] = {}
-    for token in sorted(tokens, key=lambda token: token.row_index):
-        lines.setdefault(token.row_index, []).append(token)
-    return list(lines.values())
-
-
 def restore_missed_labels(
     margins: list[list[Token]], blocks: Sequence[tuple[DateHeader, list[Token]]]
 ) -> list[list[Token]]:
@@ -78,8 +70,8 @@ def restore_missed_labels(
         copies = {label: Box(label.box.x, label.box.y.shift(distance)) for label in periods[model]}
         is_same_layout = all(
             any(
-                m.periods == label.periods and b.y.contains(label.box.y.center)
-                for m, b in copies.items()
+                original.periods == label.periods and box.y.contains(label.box.y.center)
+                for original, box in copies.items()
             )
             for label in labels
         )

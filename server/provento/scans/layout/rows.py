@@ -1,15 +1,19 @@
 """Groups words into rows, and the words of a row into cells."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from statistics import fmean
 
+from provento.scans.notation.text import fold_text
 from provento.scans.page import Box, Page, Rule, Rules, Span, Word, merge_boxes
 
 # Both in line heights.
 MAX_ROW_OFFSET = 0.4
 MAX_WORD_GAP = 0.7
 PAGE_GAP_PIXELS = 300
+
+_SPELLED_PERIOD = re.compile("manha|tarde|noite|diurno|noturno")
 
 
 @dataclass(frozen=True)
@@ -51,12 +55,35 @@ def stack_pages(pages: Sequence[Page]) -> Page:
 def group_rows(page: Page) -> list[list[Cell]]:
     """Return the cells of each row, in reading order."""
     rows: list[list[Word]] = []
-    for word in sorted(page.words, key=lambda word: word.box.y.center):
+    for word in sorted(_join_stacked_letters(page.words), key=lambda word: word.box.y.center):
         if rows and _is_on_row(word, rows[-1]):
             rows[-1].append(word)
         else:
             rows.append([word])
     return [_group_cells(row, page.rules) for row in rows]
+
+
+def _join_stacked_letters(words: Sequence[Word]) -> list[Word]:
+    """Join a period spelled downward in a narrow cell, whose letters would pass for codes."""
+    letters = [word for word in words if len(word.text) == 1 and word.text.isalpha()]
+    stacks: list[list[Word]] = []
+    for letter in sorted(letters, key=lambda word: word.box.y.center):
+        if stack := next((stack for stack in stacks if _is_under(letter, stack[-1])), None):
+            stack.append(letter)
+        else:
+            stacks.append([letter])
+    joined, spelled = [], set()
+    for stack in stacks:
+        for match in _SPELLED_PERIOD.finditer(fold_text("".join(word.text for word in stack))):
+            parts = stack[match.start() : match.end()]
+            joined.append(Word(match[0], merge_boxes(part.box for part in parts)))
+            spelled.update(parts)
+    return joined + [word for word in words if word not in spelled]
+
+
+def _is_under(lower: Word, upper: Word) -> bool:
+    is_adjacent = lower.box.y.start - upper.box.y.end < upper.box.y.length
+    return is_adjacent and lower.box.x.overlaps(upper.box.x)
 
 
 def _is_on_row(word: Word, row: list[Word]) -> bool:

@@ -53,6 +53,14 @@ def select_tokens(tokens: Iterable[Token], *kinds: Kind) -> list[Token]:
     return [token for token in tokens if token.kind in kinds]
 
 
+def group_by_row(tokens: Iterable[Token]) -> list[list[Token]]:
+    """Return `tokens` as lines, top to bottom."""
+    lines: dict[int, list[Token]] = {}
+    for token in sorted(tokens, key=lambda token: token.row_index):
+        lines.setdefault(token.row_index, []).append(token)
+    return list(lines.values())
+
+
 def has_title(name: Token) -> bool:
     return bool(re.match(vocabulary.TITLE_PATTERN, name.folded))
 

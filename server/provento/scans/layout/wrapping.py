@@ -46,6 +46,12 @@ def join_wrapped_cells(
     return [row for row in joined if row]
 
 
+def is_next_line(upper: Box, lower: Box, rules: Rules) -> bool:
+    """Tell whether `lower` follows `upper` closely, with no rule between them."""
+    is_close = lower.y.start - upper.y.end < MAX_LINE_GAP * upper.y.length
+    return is_close and lower.y.center < rules.find_cell_y(upper).end
+
+
 def _list_fragments(cells: list[Cell], row: list[Token]) -> list[_Fragment]:
     is_dated = bool(select_tokens(row, Kind.DATE, Kind.DAY))
     return [
@@ -65,8 +71,7 @@ def _list_stacked_pairs(
             if (
                 lower
                 and not (upper.is_dated and lower.is_dated)
-                and lower.box.y.start - upper.box.y.end < MAX_LINE_GAP * upper.box.y.length
-                and lower.box.y.center < rules.find_cell_y(upper.box).end
+                and is_next_line(upper.box, lower.box, rules)
             ):
                 yield upper, lower
 

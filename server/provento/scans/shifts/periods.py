@@ -2,9 +2,8 @@
 
 from provento.scans.layout.days import Day
 from provento.scans.layout.headers import measure_row_spans
-from provento.scans.layout.row_labels import group_by_row
 from provento.scans.layout.sheet import Sheet
-from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, group_by_row, select_tokens
 from provento.scans.notation.hours import Hours, merge_hours
 
 

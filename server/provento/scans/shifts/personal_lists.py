@@ -4,9 +4,15 @@ import re
 from collections.abc import Iterator
 
 from provento.scans.layout.days import Day
-from provento.scans.layout.row_labels import group_by_row
 from provento.scans.layout.sheet import Sheet
-from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, has_title, select_tokens
+from provento.scans.layout.tokens import (
+    PERIOD_KINDS,
+    Kind,
+    Token,
+    group_by_row,
+    has_title,
+    select_tokens,
+)
 from provento.scans.notation import vocabulary
 from provento.scans.notation.amounts import is_explicit_amount, parse_cents
 from provento.scans.shifts.assignment import Assignment
