@@ -108,6 +108,9 @@ def test_name_is_not_a_month_code_or_label(text):
     "line",
     [
         "N = 20h às 8h",
+        "N:20:00-08:00",
+        "SN = 20h às 8h",
+        "N | Noturno | das 20h até 8h",
         "Legenda: D: 08-20h | N: 20-08h",
         "N - Noturno (20:00 às 08:00)",
         "Noturno (N): das 20h às 8h",

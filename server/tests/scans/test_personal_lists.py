@@ -15,6 +15,8 @@ from tests.scans.pages import read_proposals, read_shifts
         "sex 05 - 19h - 07h - Hospital São Luís - 1250",
         "5 de março, Hospital São Luís, das 19h até 7h, R$1250",
         "05/03    Hospital São Luís    19:00    07:00    1.250,00",
+        "05-03 19:00-07:00 Hospital São Luís R$ 1.250",
+        "05/03 SN Hospital São Luís 1.250",
         "Dia 5 noturno Hospital São Luís R$ 1.250",
         "05.03.27 Hospital São Luís 19h (12h) R$ 1.250",
         "sex 0519:00 às 07:00 Hospital São Luís R$ 1.250",
@@ -80,6 +82,7 @@ def test_list_of_another_physician_proposes_nothing():
         "",
         "Padaria Sol\nEmissão 24/01/2027 13:42\nAberto das 07:00 às 19:00",
         "Extrato\n05/03    Pix Hospital Norte    1.200,00\n06/03    Pix UPA Leste    900,00",
+        "Visitas no Hospital Sul\n01/03  14h às 16h\n02/03  14h às 16h",
         "05/03 7h-19h Rui Melo\n06/03 7h-19h Bia Prado",
     ],
 )

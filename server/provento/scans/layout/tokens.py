@@ -66,7 +66,8 @@ def has_title(name: Token) -> bool:
 
 
 _MASK = "\0"
-_NAME_WORD = r"(?!e [a-z]{2}|ou |com )[a-zç][a-zç'º]*+(?:-[a-zç]{3,})?\.?"
+_CONNECTOR = rf"e [a-z]{{2}}|ou |com |(?:ate|as|das?|de|n[ao]|em) {_MASK}"
+_NAME_WORD = rf"(?!{_CONNECTOR})[a-zç][a-zç'º]*+(?:-[a-zç]{{3,}})?\.?"
 
 # Each pattern sees only the text that the earlier ones left. None stands for the legend's codes.
 _PATTERNS = [
@@ -107,6 +108,7 @@ class Tokenizer:
         alternatives = [
             rf"{code}(?= ?[:=)/+]| ?- | ?{vocabulary.TITLE_PATTERN})",
             rf"(?:^|(?<=[{_MASK}(:,/+-]))(?: ?{code}[ /+]*)+(?=$|[{_MASK}(,;-])",
+            match_words("s[dn]|p[dn]|mt") + r"(?!\.)",
         ]
         if has_bare_codes:
             alternatives.append(rf"{code}(?![.'])")

@@ -22,6 +22,8 @@ NUMERIC_DATE_PATTERN = (
     rf"º? ?/ ?{_MONTH_NUMBER}(?:/{_YEAR}|(?![\d:h])|(?=\d\d[:h]))"
     rf"|\.(?:1[0-2]|0[1-9])(?:\.{_YEAR}|(?![\d:h]))"
     rf"|-{_MONTH_NUMBER}-(?:20\d\d|[2-9]\d(?![\d:h])))"
+    # On its own, "05-03" reads as hours.
+    rf"|^{_DAY}-(?:1[0-2]|0[1-9])(?=,? (?:- )?\d\d?[:h])"
 )
 NAMED_DATE_PATTERN = rf"(?<!:){_DAY}º? ?(?:de ?|[/.-] ?)?{_ANY_MONTH_NAME}{_NAMED_MONTH_YEAR}?"
 DATE_RANGE_PATTERN = (

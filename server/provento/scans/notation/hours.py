@@ -15,7 +15,7 @@ TIME_PATTERN = rf"(?<![\d.]){_HOUR}{_SUFFIX}(?!\d)"
 # In "02 - 13h - 19h" the bare number is a day, since a whole range follows it. OCR may also
 # join a day to the range, as in "dom 1407:00 às 19:00".
 HOURS_PATTERN = (
-    rf"(?:(?<![\d:])|(?<=[a-z] \d\d)(?=\d\d:))"
+    rf"(?:(?<!\d)(?<!\d:)|(?<=[a-z] \d\d)(?=\d\d:))"
     rf"(?:{_HOUR}{_SUFFIX}(?:{_SEPARATOR}| a ){_HOUR}{_SUFFIX}?"
     rf"|{_HOUR}(?!{_SEPARATOR}{_HOUR}{_SUFFIX}?{_SEPARATOR}{_HOUR}(?!\d|[.,]\d))"
     rf"(?:{_SEPARATOR}{_HOUR}{_SUFFIX}?| a {_HOUR}{_SUFFIX}))(?!\d|[.,]\d\d)"

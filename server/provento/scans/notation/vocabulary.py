@@ -27,7 +27,7 @@ _INSTITUTION_START = (
     + match_words(
         rf"clinica(?! ?(?:{_SPECIALTY}))|ps|pa|ubs|usf|ama|caps|samu|unimed|funda[cç]ao|complexo"
         r"|pronto[ -]?(?:socorro|atendimento)|centro (?:medico|clinico|hospitalar|de saude)"
-        r"|casa de (?:saude|parto)|beneficencia|sanatorio|posto de saude|unidade (?:mista|basica)"
+        r"|casa de (?:saude|parto)|beneficencia|sanatorio|posto de saude|unidade(?= [a-z])"
     )
 )
 _INSTITUTION_END = rf"{PERIOD_WORD_PATTERN}|{MONTH_PATTERN}|{SCHEDULE_PATTERN}|r\$|das? \d|valor"
@@ -39,7 +39,7 @@ INSTITUTION_PATTERN = (
 # Numbers that are neither days nor amounts.
 NUMBERED_LABEL_PATTERN = (
     rf"{WORD_START}(?:crm\W*(?:[a-z]{{2}}\W*)?\d[\d.]*|(?:plantonista|medico|clinico|sala|uti"
-    r"|consultorio|posto|equipe|box|semana|ala) ?0?\d(?![\d:h/-]))"
+    r"|consultorio|posto|equipe|box|semana|ala) ?0?\d(?![\d:h/-])|r[1-5]\b)"
 )
 SECTOR_PATTERN = match_words(
     r"uti|cti|uco|triagem|sala(?: \w+)?|consultorios?|emergencia|urgencia|enfermarias?|porta"

@@ -17,6 +17,8 @@ from provento.scans.shifts.headings import Headings
 from provento.scans.shifts.periods import combine_periods, find_period_tokens
 from provento.scans.shifts.personal_lists import is_personal_list, list_personal_assignments
 
+MIN_SHIFT_MINUTES = 5 * 60
+
 
 def list_assignments(pages: Sequence[Page], reference_date: date) -> list[Assignment]:
     sheet = build_sheet(pages)
@@ -35,14 +37,17 @@ def list_assignments(pages: Sequence[Page], reference_date: date) -> list[Assign
         # Where a roster gives periods, text without one is a note that strayed into the table.
         timed = [assignment for assignment in assignments if assignment.hours]
         assignments = timed if len(timed) > len(assignments) / 2 else assignments
+    return assignments if _is_work_schedule(assignments, sheet) else []
 
-    # Receipts and statements have dates too, but neither several periods nor a schedule's words.
-    has_periods = sum(assignment.hours is not None for assignment in assignments) > 1
+
+def _is_work_schedule(assignments: list[Assignment], sheet: Sheet) -> bool:
+    """Receipts, statements and meetings have dates too, but no long hours or schedule's words."""
     labels = select_tokens(sheet.tokens, Kind.LABEL)
-    has_keyword = any(re.fullmatch(vocabulary.SCHEDULE_PATTERN, label.folded) for label in labels)
-    has_source = any(assignment.hours and assignment.source_text for assignment in assignments)
-    has_institution = has_source and select_tokens(sheet.tokens, Kind.INSTITUTION)
-    return assignments if has_periods or has_keyword or has_institution else []
+    if any(re.fullmatch(vocabulary.SCHEDULE_PATTERN, label.folded) for label in labels):
+        return True
+    periods = [assignment.hours for assignment in assignments if assignment.hours]
+    shift_count = sum(end - start >= MIN_SHIFT_MINUTES for start, end in periods)
+    return shift_count >= (1 if select_tokens(sheet.tokens, Kind.INSTITUTION) else 2)
 
 
 def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignment]:

@@ -65,10 +65,7 @@ def list_personal_assignments(
 def _list_day_assignments(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignment]:
     owner_name = headings.find_owner_name()
     for record in _split_records([t for t in day.tokens if not headings.is_heading(t)]):
-        sources = select_tokens(record, Kind.INSTITUTION) or [
-            name for name in select_tokens(record, Kind.NAME) if not has_title(name)
-        ]
-        source_text = sources[0].text if sources else headings.find_source_text(day)
+        source_text = _find_source_text(record, headings.find_source_text(day))
         amounts = select_tokens(record, Kind.AMOUNT)
         amounts.sort(key=lambda amount: is_explicit_amount(amount.folded))
         value_cents = parse_cents(amounts[-1].folded) if amounts else None
@@ -82,6 +79,17 @@ def _list_day_assignments(day: Day, headings: Headings, sheet: Sheet) -> Iterato
         for hours in combine_periods(periods):
             yield Assignment(owner_name, day.date, hours, source_text, value_cents)
             value_cents = None
+
+
+def _find_source_text(record: list[Token], heading_text: str) -> str:
+    """Prefer an institution in `record`, then other text there unless it is lowercase chatter."""
+    names = [
+        name
+        for name in select_tokens(record, Kind.NAME)
+        if not has_title(name) and (name.text[0].isupper() or not heading_text)
+    ]
+    sources = select_tokens(record, Kind.INSTITUTION) or names
+    return sources[0].text if sources else heading_text
 
 
 def _split_records(tokens: list[Token]) -> list[list[Token]]:
