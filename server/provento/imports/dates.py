@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Literal
 
 from provento.imports.errors import CellError
-from provento.imports.text import fold_text
+from provento.imports.text import extract_words, fold_text
 from provento.schemas import MAX_DATE, MIN_DATE
 
 DateOrder = Literal["dayFirst", "monthFirst"]
@@ -115,6 +115,10 @@ def parse_period(text: str) -> Period | None:
         if match := pattern.fullmatch(folded_text):
             return _get_period(match)
     return None
+
+
+def contains_month_name(text: str) -> bool:
+    return any(word in _MONTH_NUMBERS for word in extract_words(text).split())
 
 
 def infer_date_order(parts: DateParts, period: Period) -> DateOrder | None:

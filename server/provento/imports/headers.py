@@ -44,7 +44,7 @@ _VOCABULARY: dict[ColumnField, tuple[str, str]] = {
     "gross": (
         "valor|valor bruto|bruto|valor plantao|valor total|honorarios?|remuneracao"
         "|amount|value|gross|gross amount|fee",
-        "vlr?|total|preco|quanto|ganhos?|receita|r|pay|payment|price|income|earnings|pagamento",
+        "vlr?|total|preco|quanto|ganhos?|receita|r$|pay|payment|price|income|earnings|pagamento",
     ),
     "start": (
         "(?:(?:hora|horario|h) )?(?:inicio|entrada|inicial)|start|start time|time in",

@@ -5,13 +5,12 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 from provento.imports import limits
-from provento.imports.dates import Period, is_written_date, parse_period
+from provento.imports.dates import Period, contains_month_name, is_written_date, parse_period
 from provento.imports.errors import SpreadsheetError
 from provento.imports.headers import match_header
 from provento.imports.sheets import Row, Sheet
 from provento.imports.text import extract_words
 
-_DATE_LIKE_PREFIX = re.compile(r"\d{1,4}[./-]\d{1,2}[./-]\d")
 _NUMBER_PREFIX = re.compile(r"(?:R\$\s*)?\d")
 
 
@@ -54,16 +53,22 @@ def find_layouts(sheets: list[Sheet]) -> list[Layout]:
 
 
 def _split_tables(sheet: Sheet) -> list[tuple[list[str], list[TableRow]]]:
-    """Split `sheet` at each header row. A month heading sets the period of the rows below it."""
-    period = parse_period(sheet.name or "") or Period()
+    """Split `sheet` at each header row. A month in the first cell dates the rows from there on."""
+    period = sheet_period = parse_period(sheet.name or "") or Period()
     leading_rows: list[TableRow] = []
     tables: list[tuple[list[str], list[TableRow]]] = []
     for row in sheet.rows:
         values = [cell for cell in row.cells if cell]
-        heading = parse_period(values[0]) if len(values) == 1 else None
+        heading = parse_period(values[0]) if len(values) == 1 or values[0][0].isalpha() else None
         if heading and heading.month:
             period = Period(heading.month, heading.year or period.year)
-        elif _is_header(values):
+            if len(values) == 1:
+                continue
+        elif len(values) == 1 and contains_month_name(values[0]):
+            # This may start another month, so the previous heading no longer applies.
+            period = sheet_period
+
+        if _is_header(values, is_first=not tables):
             tables.append((row.cells, []))
         else:
             rows = tables[-1][1] if tables else leading_rows
@@ -80,16 +85,17 @@ def _split_tables(sheet: Sheet) -> list[tuple[list[str], list[TableRow]]]:
     return [([], leading_rows), *tables]
 
 
-def _is_header(values: list[str]) -> bool:
-    if len(values) < 2 or any(_DATE_LIKE_PREFIX.match(value) for value in values):
+def _is_header(values: list[str], is_first: bool) -> bool:
+    """`Dia`, `Hospital` and `Pago` are also ordinary values, so a number suggests a record."""
+    has_number = _has_number(values)
+    if len(values) < 2 or (has_number and not is_first) or any(map(is_written_date, values)):
         return False
     matches = [fields for value in values if (fields := match_header(value))]
     has_date = any("date" in fields for fields in matches)
     has_gross = any("gross" in fields for fields in matches)
-    if has_date and has_gross:
-        return True
-    # `Hospital` and `Pago` are also ordinary values, so a weaker match must have no numbers.
-    return (has_date or has_gross) and len(matches) > 1 and not _has_number(values)
+    if has_number:
+        return has_date and has_gross
+    return (has_date or has_gross) and len(matches) > 1
 
 
 def _is_record(row: Row) -> bool:

@@ -35,6 +35,7 @@ from provento.schemas import MAX_NAME_LENGTH
 T = TypeVar("T")
 
 _RECEIVED_PREFIX = re.compile(r"(?:pag[oa]|recebid[oa]|paid|received|sim|ok)(?: em| dia| on)? ")
+_DEFAULT_SHEET_NAME = re.compile(r"(?:planilha|plan|pagina|folha|sheet) ?\d*")
 _BASIS_POINTS_PER_UNIT = 10_000
 
 
@@ -135,7 +136,9 @@ class _RowParser:
             return self._read_required("source", _parse_name)
         # A workbook with no source column and no sheet per month has a sheet per source.
         sheet_name = self._table_row.sheet_name or ""
-        return "" if parse_period(sheet_name) else sheet_name.strip()[:MAX_NAME_LENGTH]
+        if parse_period(sheet_name) or _DEFAULT_SHEET_NAME.fullmatch(fold_text(sheet_name)):
+            return ""
+        return sheet_name.strip()[:MAX_NAME_LENGTH]
 
     def _read_times(self, date: datetime.date) -> ShiftTimes | None:
         times = self._read("timeRange", lambda text: build_shift_times(*parse_time_range(text)))

@@ -86,6 +86,24 @@ def test_sheet_names_complete_day_numbers(preview_xlsx):
     assert [row.date for row in preview.rows] == [date(2025, 12, 5), date(2026, 1, 5)]
 
 
+def test_month_column_completes_day_numbers(preview_csv):
+    preview = preview_csv("Mês;Dia;Valor", "Janeiro;5;900", ";6;900", "Fevereiro;7;900", year=2026)
+
+    assert [(row.date.month, row.date.day) for row in preview.rows] == [(1, 5), (1, 6), (2, 7)]
+
+
+def test_month_heading_does_not_outlast_a_title_that_names_a_month(preview_csv):
+    lines = ["Janeiro 2026", HEADER, "5;UPA;900", "Extras de fevereiro", "7;UPA;900"]
+
+    assert [error.code for error in preview_csv(*lines).errors] == ["missing_month"]
+
+
+def test_record_with_header_words_is_not_a_header(preview_csv):
+    preview = preview_csv("Data;Turno;Local;Valor;Obs", "5;Dia;Hospital;R$ 900;Valor a conferir")
+
+    assert [error.row_number for error in preview.errors] == [2]
+
+
 def test_asks_for_the_order_of_dates_that_appear_month_first(preview_csv):
     preview = preview_csv(HEADER, "1/5/2026;UPA;900", "3/21/2026;UPA;900")
 

@@ -76,9 +76,9 @@ def test_unquoted_decimal_comma_is_reported(preview_csv):
     assert [error.code for error in preview.errors] == ["extra_cells"]
 
 
-def test_sheet_name_is_the_source_unless_it_is_a_month(preview_xlsx):
+def test_sheet_name_is_the_source_unless_it_is_a_month_or_a_default(preview_xlsx):
     rows = [["Data", "Valor"], ["05/01/2026", 900]]
 
-    preview = preview_xlsx({"Santa Clara": rows, "Janeiro": rows})
+    preview = preview_xlsx({"Santa Clara": rows, "Janeiro": rows, "Planilha1": rows})
 
-    assert [row.source for row in preview.rows] == ["Santa Clara", ""]
+    assert [row.source for row in preview.rows] == ["Santa Clara", "", ""]

@@ -11,7 +11,7 @@ import { imports } from '../../../i18n/en/imports';
 import { usePreferencesStore } from '../../../store/preferencesStore';
 import { assignField, getColumnLetters, hasRequiredFields } from '../columnMapping';
 
-const FIELD_CHOICES = [...(Object.keys(imports.fields) as ColumnField[]), null];
+const FIELD_CHOICES = [null, ...(Object.keys(imports.fields) as ColumnField[])];
 const MAX_LISTED_SHEET_COUNT = 3;
 
 interface LayoutColumnsProps {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { Money } from '../../../components/Money';
@@ -7,6 +8,7 @@ import { Section } from '../../../components/Section';
 import type { PlannedEntry } from '../../../domain/importPlan';
 import type { ImportRow } from '../../../domain/importRows';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries/components/EntryIcon';
 import { formatShiftTimes } from '../../entries/formatShiftTimes';
 import { PagedListCard } from '../../payments/components/PagedListCard';
@@ -33,12 +35,12 @@ function PreviewRow({ row, linking, badge }: PreviewRowProps) {
     <ListRow
       leading={<EntryIcon entry={{ type: row.type, ...times }} color={source?.color} />}
       title={source?.name ?? row.source}
-      subtitle={[formatDate(row.date), formatShiftTimes(times)].filter(Boolean).join('\n')}
-      trailing={
-        <>
+      subtitle={[formatDate(row.date), formatShiftTimes(times)].filter(Boolean).join(' · ')}
+      detail={
+        <View style={styles.amount}>
           <Money cents={row.grossCents} />
           {badge}
-        </>
+        </View>
       }
     />
   );
@@ -88,3 +90,7 @@ export function ExistingRowList({ rows, linking }: { rows: ImportRow[]; linking:
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideToast } from '../../../components/Toast';
 import { createImportedEntry, type PlannedEntry } from '../../../domain/importPlan';
 import type { LedgerChange } from '../../../domain/types';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
@@ -44,7 +45,12 @@ export function useSaveImport(): ImportSaver {
     // One write, so that an interrupted import leaves nothing behind.
     const isSaved = await saveChanges(changes, { message: t('result.saved') });
     setProgress(null);
-    return isSaved ? { entryCount: entries.length, undoChanges } : null;
+    if (!isSaved) {
+      return null;
+    }
+    // The result step says the same, and the toast would cover its buttons.
+    hideToast();
+    return { entryCount: entries.length, undoChanges };
   }
 
   return { progress, saveImport };
