@@ -144,6 +144,19 @@ test('a file past the row limit is refused with the limit', async ({ page, t }) 
   await expect(page.getByRole('alert')).toContainText('more than 20,000 rows');
 });
 
+test('a failed request keeps the changed columns for a retry', async ({ page, t }) => {
+  const lines = ['Data;Local;Valor;Líquido', '05/03/2027;Hospital Santa Clara;900;850'];
+  await pickSpreadsheet(page, t, createCsv(lines));
+  await tapButton(page, "Líquido: Don't import");
+  await chooseOption(page, 'Gross value');
+  await page.route('**/imports/preview', route => route.abort(), { times: 1 });
+  await tapContinue(page, t);
+  await expect(page.getByRole('alert')).toContainText("Couldn't reach the server");
+  await tapContinue(page, t);
+
+  await expect(page.getByTestId('amount-card').filter({ visible: true })).toContainText('R$850.00');
+});
+
 test('importing is unavailable offline', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
   await page.context().setOffline(true);

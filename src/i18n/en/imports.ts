@@ -136,6 +136,7 @@ export const imports = {
     saved: 'Spreadsheet imported',
     sending: 'Saved on this phone. You can leave while it is sent to your account.',
     sent: 'Everything is saved in your account.',
+    refused: 'Saved on this phone. Some changes need your attention before they can be sent.',
     openTaxReport: 'See the tax report',
     undo: 'Undo import',
     undone: 'Import undone',

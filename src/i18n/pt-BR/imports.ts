@@ -139,6 +139,7 @@ export const imports: typeof english = {
     saved: 'Planilha importada',
     sending: 'Salvo neste celular. Você pode sair enquanto enviamos para a sua conta.',
     sent: 'Está tudo salvo na sua conta.',
+    refused: 'Salvo neste celular. Algumas alterações precisam da sua atenção antes do envio.',
     openTaxReport: 'Ver o relatório do IR',
     undo: 'Desfazer importação',
     undone: 'Importação desfeita',

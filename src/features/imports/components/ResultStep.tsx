@@ -20,7 +20,9 @@ export function ResultStep({ result: { entryCount, undoChanges }, onUndone }: Re
   const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
   const pendingCount = useSyncStatusStore(state => state.pendingCount);
+  const hasRefusals = useSyncStatusStore(state => state.refusedOperations.length > 0);
   const isSending = pendingCount > 0;
+  const sentMessage = t(hasRefusals ? 'result.refused' : 'result.sent');
 
   async function undoImport() {
     if (await saveChanges(undoChanges, { message: t('result.undone') })) {
@@ -33,7 +35,7 @@ export function ResultStep({ result: { entryCount, undoChanges }, onUndone }: Re
       <EmptyState
         icon="check"
         title={t('result.title', { count: entryCount })}
-        message={t(isSending ? 'result.sending' : 'result.sent')}
+        message={isSending ? t('result.sending') : sentMessage}
       >
         {isSending && (
           <ProgressBar
