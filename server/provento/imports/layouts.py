@@ -53,26 +53,15 @@ def find_layouts(sheets: list[Sheet]) -> list[Layout]:
 
 
 def _split_tables(sheet: Sheet) -> list[tuple[list[str], list[TableRow]]]:
-    """Split `sheet` at each header row. A month in the first cell dates the rows from there on."""
-    period = sheet_period = parse_period(sheet.name or "") or Period()
+    """Return the headers and rows of each table on `sheet`."""
     leading_rows: list[TableRow] = []
     tables: list[tuple[list[str], list[TableRow]]] = []
-    for row in sheet.rows:
-        values = [cell for cell in row.cells if cell]
-        heading = parse_period(values[0]) if len(values) == 1 or values[0][0].isalpha() else None
-        if heading and heading.month:
-            period = Period(heading.month, heading.year or period.year)
-            if len(values) == 1:
-                continue
-        elif len(values) == 1 and contains_month_name(values[0]):
-            # This may start another month, so the previous heading no longer applies.
-            period = sheet_period
-
-        if _is_header(values, is_first=not tables):
-            tables.append((row.cells, []))
+    for table_row in _assign_periods(sheet):
+        cells = table_row.row.cells
+        if _is_header([cell for cell in cells if cell], is_first=not tables):
+            tables.append((cells, []))
         else:
-            rows = tables[-1][1] if tables else leading_rows
-            rows.append(TableRow(sheet.name, period, row))
+            (tables[-1][1] if tables else leading_rows).append(table_row)
 
     first_index = next((i for i, item in enumerate(leading_rows) if _is_record(item.row)), None)
     if first_index is None:
@@ -83,6 +72,26 @@ def _split_tables(sheet: Sheet) -> list[tuple[list[str], list[TableRow]]]:
     if is_header:
         return [(previous_cells, leading_rows[first_index:]), *tables]
     return [([], leading_rows), *tables]
+
+
+def _assign_periods(sheet: Sheet) -> Iterator[TableRow]:
+    """Give each row the period of the sheet's name, the heading above it or its month column."""
+    period = sheet_period = parse_period(sheet.name or "") or Period()
+    for row in sheet.rows:
+        first_value, *other_values = (cell for cell in row.cells if cell)
+        # A number such as 2026 is a heading only when it is alone, in the first column.
+        can_be_heading = first_value[0].isalpha() or (row.cells[0] and not other_values)
+        heading = parse_period(first_value) if can_be_heading else None
+        if heading:
+            # January after December may be in another year, which must then be asked.
+            is_earlier_month = (heading.month or 0) < (period.month or 0)
+            inherited_year = sheet_period.year if is_earlier_month else period.year
+            period = Period(heading.month or sheet_period.month, heading.year or inherited_year)
+        elif not other_values and contains_month_name(first_value):
+            # This title may start another month, so the previous heading no longer applies.
+            period = sheet_period
+        if other_values or not heading:
+            yield TableRow(sheet.name, period, row)
 
 
 def _is_header(values: list[str], is_first: bool) -> bool:

@@ -98,6 +98,18 @@ def test_month_heading_does_not_outlast_a_title_that_names_a_month(preview_csv):
     assert [error.code for error in preview_csv(*lines).errors] == ["missing_month"]
 
 
+def test_year_headings_complete_the_dates_below_them(preview_csv):
+    preview = preview_csv(HEADER, "2025", "25/12;UPA;900", "2026", "25/01;UPA;900")
+
+    assert [row.date for row in preview.rows] == [date(2025, 12, 25), date(2026, 1, 25)]
+
+
+def test_january_does_not_inherit_the_year_of_december(preview_csv):
+    preview = preview_csv(HEADER, "Dezembro 2025", "5;UPA;900", "Janeiro", "7;UPA;900")
+
+    assert preview.questions.date_without_year == "7"
+
+
 def test_record_with_header_words_is_not_a_header(preview_csv):
     preview = preview_csv("Data;Turno;Local;Valor;Obs", "5;Dia;Hospital;R$ 900;Valor a conferir")
 

@@ -3,6 +3,7 @@ import { ACCOUNT_ROUTES } from './account';
 import { AUTH_ROUTES } from './auth';
 import { HEALTH_ROUTES } from './health';
 import { SCAN_ROUTES } from './scans';
+import { IMPORT_ROUTES } from './imports';
 import { SYNC_ROUTES } from './sync';
 
 /** One file for each router of the server. */
@@ -11,5 +12,6 @@ export const ROUTES: Route[] = [
   ...AUTH_ROUTES,
   ...HEALTH_ROUTES,
   ...SCAN_ROUTES,
+  ...IMPORT_ROUTES,
   ...SYNC_ROUTES,
 ];
