@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** `trailing` moves below the texts rather than leave them less room than this. */
+const MIN_TEXT_WIDTH = 112;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -35,21 +38,24 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.columns}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="strong" color={titleColor} numberOfLines={2} style={styles.text}>
+            {title}
           </Text>
-        ) : null}
-        {detail}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" style={styles.text}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {detail}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -80,7 +86,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  trailing: { alignItems: 'flex-end', gap: spacing.xs },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: spacing.xs },
+  text: { maxWidth: '100%' },
   action: { paddingRight: spacing.md },
 });

@@ -54,10 +54,11 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     paddingHorizontal: 2,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -47,7 +47,13 @@ export function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 12, marginHorizontal: -5 },
+        tabBarLabelStyle: {
+          fontFamily: fonts.medium,
+          fontSize: 12,
+          letterSpacing: -0.2,
+          maxWidth: 120,
+          marginHorizontal: -8,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           borderTopColor: colors.border,

@@ -17,6 +17,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
+  showMore: 'Show {{count}} more',
   undo: 'Undo',
   undone: 'Undone',
   decrease: 'Decrease {{label}}',

@@ -1,6 +1,5 @@
 export const payments = {
   recordPayment: 'Record a payment',
-  showMore: 'Show {{count}} more',
   deductions: {
     irrfCents: 'IRRF',
     inssCents: 'INSS',

@@ -19,6 +19,7 @@ export const common: typeof english = {
   remove: 'Remover',
   retry: 'Tentar de novo',
   save: 'Salvar',
+  showMore: 'Mostrar mais {{count}}',
   undo: 'Desfazer',
   undone: 'Desfeito',
   decrease: 'Diminuir {{label}}',

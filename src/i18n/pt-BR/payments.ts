@@ -2,7 +2,6 @@ import type { payments as english } from '../en/payments';
 
 export const payments: typeof english = {
   recordPayment: 'Dar baixa',
-  showMore: 'Mostrar mais {{count}}',
   deductions: {
     irrfCents: 'IRRF',
     inssCents: 'INSS',

@@ -11,7 +11,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries/components/EntryIcon';
 import { formatShiftTimes } from '../../entries/formatShiftTimes';
-import { PagedListCard } from '../../payments/components/PagedListCard';
+import { PagedListCard } from '../../../components/PagedListCard';
 import type { SourceLinking } from '../../sourceLinking/hooks/useSourceLinking';
 import { STATUS_TONES } from './ImportTotals';
 

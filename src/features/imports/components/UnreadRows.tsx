@@ -7,7 +7,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { sumBy } from '../../../domain/collections';
 import type { ImportPlan } from '../../../domain/importPlan';
-import { PagedListCard } from '../../payments/components/PagedListCard';
+import { PagedListCard } from '../../../components/PagedListCard';
 
 const INITIAL_ROW_COUNT = 3;
 

@@ -7,7 +7,7 @@ import type { DueItem } from '../../../domain/dueItems';
 import { sumOpenCents } from '../../../domain/openItems';
 import { getOpenCents } from '../../../domain/receipts';
 import { OpenItemRow } from './OpenItemRow';
-import { PagedListCard } from './PagedListCard';
+import { PagedListCard } from '../../../components/PagedListCard';
 
 interface ItemChecklistProps {
   items: DueItem[];

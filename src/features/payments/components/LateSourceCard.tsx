@@ -14,7 +14,7 @@ import { useSessionStore } from '../../../store/sessionStore';
 import { spacing } from '../../../theme';
 import { createLateMessage } from '../lateMessage';
 import { OpenItemRow } from './OpenItemRow';
-import { PagedListCard } from './PagedListCard';
+import { PagedListCard } from '../../../components/PagedListCard';
 
 const INITIAL_ITEM_COUNT = 4;
 

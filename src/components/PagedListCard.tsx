@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { ListCard } from '../../../components/Card';
+import { Button } from './Button';
+import { ListCard } from './Card';
 
 const PAGE_SIZE = 30;
 
@@ -21,7 +21,7 @@ export function PagedListCard<Item>({
   footer,
   renderItem,
 }: PagedListCardProps<Item>) {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(initialCount);
   const nextCount = Math.min(PAGE_SIZE, items.length - visibleCount);
   return (
