@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import JSON, CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from provento.accounts.models import User
 from provento.database import Base, create_enum_type
 from provento.scans.schemas import ScanStatus
 
@@ -16,7 +17,7 @@ class Scan(Base):
     __table_args__ = (CheckConstraint("content IS NULL OR status = 'uploading'", name="content"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     status: Mapped[ScanStatus] = mapped_column(create_enum_type(ScanStatus, "status"))
     name: Mapped[str]
     reference_date: Mapped[date]
