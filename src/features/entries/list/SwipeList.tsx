@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { type RowMap, SwipeListView, SwipeRow } from 'react-native-swipe-list-view';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { SectionHeader } from '../../../components/Section';
-import type { Entry, Installment } from '../../../domain/types';
+import type { Entry, Installment, Month } from '../../../domain/types';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useAppNavigation } from '../../../navigation/routes';
 import { createStyles, radius, spacing } from '../../../theme';
@@ -19,8 +19,9 @@ declare module 'react-native-swipe-list-view' {
   }
 }
 
-/** About one screen of rows and section headers. */
-const INITIAL_CELL_COUNT = 12;
+/** About one screen below the list's header. A section is at least three cells. */
+const INITIAL_SECTION_COUNT = 4;
+const INITIAL_CELL_COUNT = 3 * INITIAL_SECTION_COUNT;
 
 export interface SwipeItem {
   key: string;
@@ -35,6 +36,8 @@ export interface SwipeSection<Item> {
 }
 
 interface SwipeListProps<Item> {
+  /** The month that `sections` are for. */
+  month: Month;
   sections: SwipeSection<Item>[];
   header: ReactElement;
   emptyState: ReactElement;
@@ -49,6 +52,7 @@ function RowFace({ onPress, render }: { onPress(): void; render(onPress: () => v
 
 /** A virtualized list of entry rows in cards, each of which swipes to "Mark received" and "Delete". */
 export function SwipeList<Item extends SwipeItem>({
+  month,
   sections,
   header,
   emptyState,
@@ -62,6 +66,8 @@ export function SwipeList<Item extends SwipeItem>({
   const deleteEntries = useDeleteEntries();
   // Only the swiped row mounts its actions, which keeps the others light and out of screen readers.
   const [swipedKey, setSwipedKey] = useState<string | null>(null);
+  // A new month replaces every mounted row, so its first frame has only those that are in view.
+  const isNewMonth = useDeferredValue(month) !== month;
 
   function renderActions({ key, entry, openInstallment }: Item, rows: RowMap<Item>) {
     function closeRow() {
@@ -93,7 +99,7 @@ export function SwipeList<Item extends SwipeItem>({
   return (
     <SwipeListView<Item>
       useSectionList
-      sections={sections}
+      sections={isNewMonth ? sections.slice(0, INITIAL_SECTION_COUNT) : sections}
       keyExtractor={item => item.key}
       extraData={swipedKey}
       closeOnRowBeginSwipe

@@ -54,6 +54,7 @@ export function DueItemsScreen({ route }: ScreenProps<'DueItems'>) {
       }
     >
       <SwipeList
+        month={month}
         sections={sections}
         header={
           isEarlier ? (

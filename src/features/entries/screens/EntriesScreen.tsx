@@ -72,6 +72,7 @@ export function EntriesScreen() {
     >
       <LedgerGate skeletonHeights={[100, 48, 36, 132, 66, 66]}>
         <SwipeList
+          month={month}
           sections={list.sections}
           header={<EntryListHeader list={list} month={month} onMonthChange={setChosenMonth} />}
           emptyState={<EntryListEmptyState list={list} onAdd={addEntry} />}
