@@ -5,7 +5,7 @@ import { updateAccount } from '../../src/api/endpoints/account';
 import type { TestAccount } from './accounts';
 import { openApp, pickFile } from './device';
 
-const SAMPLE_DIRECTORY = path.join(__dirname, '../../server/tests/scans/samples');
+export const SAMPLE_DIRECTORY = path.join(__dirname, '../../server/tests/scans/samples');
 /** Longer than the app's own limit, so that its message is what a slow read reports. */
 const READ_TIMEOUT_MS = 35_000;
 
