@@ -24,57 +24,61 @@ ColumnField = Literal[
 
 
 class HeaderMatch(IntEnum):
-    NONE = 0
+    WEAK = 0
+    """The header names an amount after deductions, which is the gross only if no other is."""
     PARTIAL = 1
     """The header starts with a field's name, or is a word that can also name other things."""
     EXACT = 2
 
 
+_PAYMENT = "(?:pagamento|recebimento|pgto|pagto|deposito)"
 # Per field: the headers that name it, then those that name it only if the cells agree.
 _VOCABULARY: dict[ColumnField, tuple[str, str]] = {
     "date": (
-        "data|date|dt|data plantao|dia plantao|data servico|service date|shift date",
+        "data|date|data plantao|dia plantao|data servico|service date|shift date",
         "dia|day|quando|competencia",
     ),
     "source": (
         "local|hospital|fonte|fonte pagadora|pagador|instituicao|clinica|empresa|contratante"
-        "|estabelecimento|source|payer|employer|location|workplace|facility|clinic",
+        "|estabelecimento|tomador|cooperativa|source|payer|employer|location|workplace|facility|clinic",
         "unidade|lugar|onde|cliente|convenio|servico|origem|plantao|place|site|client|where",
     ),
     "gross": (
-        "valor|valor bruto|bruto|valor plantao|valor total|honorarios?|remuneracao"
-        "|amount|value|gross|gross amount|fee",
-        "vlr?|total|preco|quanto|ganhos?|receita|r$|pay|payment|price|income|earnings|pagamento",
+        "valor|(?:valor |total )?bruto|valor plantao|valor total|honorarios?|remuneracao"
+        "|amount|value|gross(?: amount| pay)?|fee",
+        "total|preco|quanto|ganhos?|receita|r$|pay|payment|price|income|earnings|pagamento",
     ),
     "start": (
-        "(?:(?:hora|horario|h) )?(?:inicio|entrada|inicial)|start|start time|time in",
+        "(?:(?:hora|horario|h) )?(?:inicio|entrada|inicial)|start|start time|(?:time|clock) in",
         "de|das|comeco|chegada|from|in|begin",
     ),
     "end": (
-        "(?:(?:hora|horario|h) )?(?:fim|termino|saida|final)|end|end time|time out",
+        "(?:(?:hora|horario|h) )?(?:fim|termino|saida|final)|end|end time|(?:time|clock) out",
         "ate|as|to|out|finish",
     ),
     "timeRange": ("horarios?|time range", "horas?|turno|periodo|plantao|time|hours|shift|schedule"),
     "type": ("tipo (?:renda|receita|lancamento)", "tipo|categoria|atividade|type|kind|category"),
     "dueDate": (
-        "(?:data )?(?:vencimento|venc|prevista|previsao)(?: pagamento| recebimento)?|due|due date",
-        "prazo|vence|previsto|receber em|a receber em|expected|deadline",
+        f"(?:data )?(?:{_PAYMENT} )?(?:vencimento|venc|previst[oa]|previsao)(?: {_PAYMENT})?"
+        "|(?:payment )?(?:due|expected)(?: date)?",
+        "prazo|vence|receber em|a receber em|deadline",
     ),
     "status": (
         "pago|paga|recebido|recebida|recebi|quitado|situacao|status|paid|received",
         "pagamento|recebimento|pg|pgto|pagou|caiu|ok|ja|foi|payment",
     ),
     "receivedDate": (
-        "(?:data|dia|dt) (?:pagamento|recebimento|pgto|pagto|deposito)|(?:pago|recebido) em"
+        f"(?:data|dia) {_PAYMENT}|(?:pago|recebido) em"
         "|(?:paid|received) (?:on|at|date)|date (?:paid|received)|(?:payment|receipt) date",
-        "pagamento|recebimento|pgto|payment",
+        f"{_PAYMENT}|payment",
     ),
     "colleague": (
         "colega|nome colega|substituto|repassad[oa] (?:a|para)|repasse (?:a|para)|colleague",
-        "repassar|covered by|substitute",
+        "repassar|quem (?:cobriu|fez)|coberto por|passei para|covered by|substitute",
     ),
     "payout": (
-        "repasse|valor (?:repasse|repassado|colega)|payout|colleague payout|payout amount",
+        "repasse|valor (?:repasse|repassado)|payout|colleague payout|payout amount"
+        "|(?:valor|pago|valor pago) (?:ao )?(?:colega|substituto)",
         "repassado|a repassar|repassar",
     ),
     "note": (
@@ -88,16 +92,41 @@ _PATTERNS = {
 }
 # Prepositions and the currency, which `extract_words` leaves as "r": `Valor do plantão (R$)`.
 _FILLER_WORDS = re.compile(r" (?:d[aeo]|of|(?:em )?r|brl)\b")
+_ABBREVIATIONS = {"vl": "valor", "vlr": "valor", "dt": "data"}
+_UNIT_RATE = re.compile(
+    r"(?:valor|preco|r|pay|price|amount|fee) (?:por |per |p )?(?:h|hr|hora|hour|unit|unitario)\b"
+    r"|(?:hourly )?rate\b"
+)
+_NET_AMOUNT = re.compile(r"\b(?:liq|liquido|net|recebido|pago|received|paid)\b")
+_DEDUCTION = re.compile(
+    r"(?:valor |total )?(?:descontos?|impostos?|glosa|retido|ir|irrf|inss|iss|tax)\b"
+)
+
+
+def is_other_amount(header: str) -> bool:
+    """Return whether `header` names an amount that is never the gross: a rate or a deduction."""
+    words = _normalize_header(header)
+    return bool(_UNIT_RATE.match(words) or _DEDUCTION.match(words))
 
 
 def match_header(header: str) -> dict[ColumnField, HeaderMatch]:
     """Return the fields that `header` can name. An exact match excludes the partial ones."""
-    words = _FILLER_WORDS.sub("", extract_words(header))
+    words = _normalize_header(header)
     for field, (exact_pattern, _) in _PATTERNS.items():
         if exact_pattern.fullmatch(words):
             return {field: HeaderMatch.EXACT}
-    return {
+    matches = {
         field: HeaderMatch.PARTIAL
         for field, (_, partial_pattern) in _PATTERNS.items()
         if partial_pattern.match(words)
     }
+    if "gross" in matches and _NET_AMOUNT.search(words):
+        matches["gross"] = HeaderMatch.WEAK
+    return matches
+
+
+def _normalize_header(header: str) -> str:
+    words = (
+        _ABBREVIATIONS.get(word, word) for word in extract_words(header.replace("%", " ")).split()
+    )
+    return _FILLER_WORDS.sub("", " ".join(words))

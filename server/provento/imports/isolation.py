@@ -6,6 +6,7 @@ openpyxl builds parts of a workbook as objects many times their size in XML.
 
 import asyncio
 import multiprocessing
+import multiprocessing.forkserver
 import resource
 import signal
 import sys
@@ -22,6 +23,11 @@ from provento.imports.schemas import ImportOptions
 _process_context = multiprocessing.get_context("forkserver")
 _process_context.set_forkserver_preload([__name__])
 _supervisor_threads = ThreadPoolExecutor(limits.MAX_CONCURRENT_READERS)
+
+
+def start_fork_server() -> None:
+    """Start the fork server without waiting for its imports, so that no request waits for them."""
+    multiprocessing.forkserver.ensure_running()
 
 
 async def build_preview_json(data: bytes, options: ImportOptions) -> str:

@@ -26,6 +26,8 @@ _ENTRY_TYPES: dict[EntryType, re.Pattern[str]] = {
     "salary": re.compile(r"(?:salario|fixo|clt|bolsa|salary|wages?)\b"),
     "occasional": re.compile(r"(?:avuls[oa]|eventual|extra|outros?|aula|occasional|other)\b"),
 }
+# A regular shift is also called `fixo`, and an additional one `extra` or `avulso`.
+_SHIFT_QUALIFIER = re.compile(r"fixo|extra|avuls[oa]|eventual")
 _EMPTY_PLACEHOLDER = re.compile(r"(?:R\$)?[\s\u2013\u2014-]*")
 
 
@@ -46,8 +48,14 @@ def parse_status(text: str, custom_statuses: Mapping[str, bool]) -> bool:
     raise CellError("unknown_status")
 
 
-def parse_entry_type(text: str) -> EntryType:
+def is_open_status(text: str) -> bool:
+    return _OPEN.fullmatch(extract_words(text)) is not None
+
+
+def parse_entry_type(text: str, has_times: bool = False) -> EntryType:
     words = extract_words(text)
+    if has_times and _SHIFT_QUALIFIER.fullmatch(words):
+        return "shift"
     for entry_type, pattern in _ENTRY_TYPES.items():
         if pattern.match(words):
             return entry_type

@@ -3,21 +3,25 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from itertools import zip_longest
 
 from provento.imports import limits
 from provento.imports.dates import Period, contains_month_name, is_written_date, parse_period
 from provento.imports.errors import SpreadsheetError
-from provento.imports.headers import match_header
+from provento.imports.headers import HeaderMatch, match_header
 from provento.imports.sheets import Row, Sheet
 from provento.imports.text import extract_words
 
 _NUMBER_PREFIX = re.compile(r"(?:R\$\s*)?\d")
+_EXPENSE_SHEET_NAME = re.compile(r"(?:despesas?|gastos?|custos?|saidas|expenses?)\b")
 
 
 @dataclass(frozen=True, slots=True)
 class TableRow:
     sheet_name: str | None
     period: Period
+    caption: str
+    """The nearest text above that is alone in its row and names no month."""
     row: Row
 
 
@@ -27,6 +31,8 @@ class Layout:
 
     headers: list[str]
     """Empty for rows that have no header."""
+    has_expenses: bool
+    """Whether the sheets' names say that the rows are not income."""
     rows: list[TableRow] = field(default_factory=list)
 
     def count_columns(self) -> int:
@@ -39,11 +45,12 @@ class Layout:
 
 
 def find_layouts(sheets: list[Sheet]) -> list[Layout]:
-    layouts: dict[tuple[str, ...], Layout] = {}
+    layouts: dict[tuple[bool, tuple[str, ...]], Layout] = {}
     for sheet in sheets:
+        has_expenses = _EXPENSE_SHEET_NAME.match(extract_words(sheet.name or "")) is not None
         for headers, rows in _split_tables(sheet):
-            key = tuple(extract_words(header) for header in headers)
-            layouts.setdefault(key, Layout(headers)).rows.extend(rows)
+            key = (has_expenses, tuple(extract_words(header) for header in headers))
+            layouts.setdefault(key, Layout(headers, has_expenses)).rows.extend(rows)
             if len(layouts) > limits.MAX_LAYOUT_COUNT:
                 raise SpreadsheetError(
                     "spreadsheet_too_many_tables",
@@ -56,9 +63,13 @@ def _split_tables(sheet: Sheet) -> list[tuple[list[str], list[TableRow]]]:
     """Return the headers and rows of each table on `sheet`."""
     leading_rows: list[TableRow] = []
     tables: list[tuple[list[str], list[TableRow]]] = []
-    for table_row in _assign_periods(sheet):
+    for table_row in _assign_headings(sheet):
         cells = table_row.row.cells
-        if _is_header([cell for cell in cells if cell], is_first=not tables):
+        values = [cell for cell in cells if cell]
+        if tables and not tables[-1][1] and _is_subheader(values):
+            header_pairs = zip_longest(cells, tables[-1][0], fillvalue="")
+            tables[-1] = ([lower or upper for lower, upper in header_pairs], [])
+        elif _is_header(values, is_first=not tables):
             tables.append((cells, []))
         else:
             (tables[-1][1] if tables else leading_rows).append(table_row)
@@ -74,8 +85,9 @@ def _split_tables(sheet: Sheet) -> list[tuple[list[str], list[TableRow]]]:
     return [([], leading_rows), *tables]
 
 
-def _assign_periods(sheet: Sheet) -> Iterator[TableRow]:
-    """Give each row the period of the sheet's name, the heading above it or its month column."""
+def _assign_headings(sheet: Sheet) -> Iterator[TableRow]:
+    """Give each row its caption, and the period of its sheet, heading or month column."""
+    caption = ""
     period = sheet_period = parse_period(sheet.name or "") or Period()
     for row in sheet.rows:
         first_value, *other_values = (cell for cell in row.cells if cell)
@@ -90,8 +102,10 @@ def _assign_periods(sheet: Sheet) -> Iterator[TableRow]:
         elif not other_values and contains_month_name(first_value):
             # This title may start another month, so the previous heading no longer applies.
             period = sheet_period
+        elif not other_values and first_value[0].isalpha() and not row.merged_texts:
+            caption = first_value
         if other_values or not heading:
-            yield TableRow(sheet.name, period, row)
+            yield TableRow(sheet.name, period, caption, row)
 
 
 def _is_header(values: list[str], is_first: bool) -> bool:
@@ -104,7 +118,16 @@ def _is_header(values: list[str], is_first: bool) -> bool:
     has_gross = any("gross" in fields for fields in matches)
     if has_number:
         return has_date and has_gross
-    return (has_date or has_gross) and len(matches) > 1
+    # `Total`, `Recebido`, `Pendente` label a month's sums, after which the table continues.
+    is_summary = not is_first and extract_words(values[0]).startswith("total")
+    return (has_date or (has_gross and not is_summary)) and len(matches) > 1
+
+
+def _is_subheader(values: list[str]) -> bool:
+    """Return whether `values` continue a header, like `Entrada` and `Saída` below `Horário`."""
+    if len(values) < 2 or any(character.isdigit() for value in values for character in value):
+        return False
+    return any(HeaderMatch.EXACT in match_header(value).values() for value in values)
 
 
 def _is_record(row: Row) -> bool:

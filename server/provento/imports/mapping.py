@@ -3,10 +3,10 @@
 from collections.abc import Callable
 from itertools import islice, product
 
-from provento.imports.amounts import parse_percent
+from provento.imports.amounts import parse_amount, parse_percent
 from provento.imports.dates import is_written_date, split_date
 from provento.imports.errors import CellError
-from provento.imports.headers import ColumnField, HeaderMatch, match_header
+from provento.imports.headers import ColumnField, HeaderMatch, is_other_amount, match_header
 from provento.imports.keywords import is_blank, parse_entry_type, parse_status
 from provento.imports.layouts import Layout
 from provento.imports.times import parse_time, parse_time_range
@@ -39,6 +39,7 @@ def _is_name(text: str) -> bool:
     return text[0].isalpha() and not _is_date(text)
 
 
+_is_number = _create_check(parse_amount)
 _is_amount = _create_check(parse_percent)
 _is_status = _create_check(lambda text: parse_status(text, {}))
 _CELL_CHECKS: dict[ColumnField, Callable[[str], bool]] = {
@@ -72,27 +73,60 @@ def has_required_fields(mapping: ColumnMapping) -> bool:
 def suggest_mapping(layout: Layout) -> ColumnMapping:
     """Return the likeliest mapping. Each field is given to one column at most."""
     column_count = layout.count_columns()
+    mapping: ColumnMapping = [None] * column_count
+    if layout.has_expenses:
+        return mapping
+
     headers = (layout.headers + [""] * column_count)[:column_count]
     header_matches = [match_header(header) for header in headers]
     samples = [
         list(islice((cell for cell in layout.get_column(i) if not is_blank(cell)), _SAMPLE_SIZE))
         for i in range(column_count)
     ]
-    mapping: ColumnMapping = [None] * column_count
+
+    def assign_field(index: int, field: ColumnField) -> None:
+        is_available = mapping[index] is None and field not in mapping
+        if is_available and not (field == "gross" and is_other_amount(headers[index])):
+            mapping[index] = field
 
     for index, field in _rank_candidates(header_matches, samples):
-        if mapping[index] is None and field not in mapping:
-            mapping[index] = field
+        assign_field(index, field)
+
+    if ("start" in mapping) != ("end" in mapping):
+        mapping = [None if field in ("start", "end") else field for field in mapping]
+    if "start" in mapping and "date" not in mapping:
+        start_index = mapping.index("start")
+        if _measure_fit(samples[start_index], is_written_date) >= _MIN_FIT:
+            mapping[start_index] = "date"
 
     if not has_required_fields(mapping):
         for (field, check), index in product(_CONTENT_CHECKS.items(), range(column_count)):
-            is_available = mapping[index] is None and field not in mapping
-            if is_available and _measure_fit(samples[index], check) >= _MIN_FIT:
-                mapping[index] = field
+            if _measure_fit(samples[index], check) >= _MIN_FIT:
+                assign_field(index, field)
 
-    if ("start" in mapping) != ("end" in mapping):
-        return [None if field in ("start", "end") else field for field in mapping]
+    for index, matches in enumerate(header_matches):
+        is_candidate = mapping[index] is None and matches.get("gross") is HeaderMatch.PARTIAL
+        if is_candidate and _is_line_total(layout, mapping, index):
+            mapping[mapping.index("gross")], mapping[index] = None, "gross"
     return mapping
+
+
+def _is_line_total(layout: Layout, mapping: ColumnMapping, total_index: int) -> bool:
+    """Return whether a column is the mapped gross, then a unit price, times a quantity column."""
+    if "gross" not in mapping:
+        return False
+    price_index = mapping.index("gross")
+    rows = [
+        [parse_amount(cell) if _is_number(cell) else 0 for cell in table_row.row.cells]
+        for table_row in layout.rows[:_SAMPLE_SIZE]
+        if all(_is_number(table_row.row.get_cell(i)) for i in (price_index, total_index))
+    ]
+    # `parse_amount` scales the quantity by 100 too.
+    product_count = sum(
+        any(row[price_index] * quantity == row[total_index] * 100 > 0 for quantity in row)
+        for row in rows
+    )
+    return product_count > len(rows) * _MIN_FIT
 
 
 def _rank_candidates(

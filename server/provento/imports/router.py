@@ -1,16 +1,25 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Form, Response, UploadFile
+from fastapi import APIRouter, Depends, FastAPI, Form, Response, UploadFile
 from pydantic import ValidationError
 
 from provento.auth.dependencies import limit_upload_rate
 from provento.dependencies import DatabaseSession
 from provento.errors import ApiError, InvalidFieldError
 from provento.imports.errors import SpreadsheetError
-from provento.imports.isolation import build_preview_json
+from provento.imports.isolation import build_preview_json, start_fork_server
 from provento.imports.schemas import ImportOptions, ImportPreview
 
-router = APIRouter(prefix="/imports", tags=["imports"])
+
+@asynccontextmanager
+async def _prepare_reader(_app: FastAPI) -> AsyncIterator[None]:
+    start_fork_server()
+    yield
+
+
+router = APIRouter(prefix="/imports", tags=["imports"], lifespan=_prepare_reader)
 
 
 @router.post("/preview", response_model=ImportPreview, dependencies=[Depends(limit_upload_rate)])

@@ -19,7 +19,7 @@ from provento.imports.dates import (
 )
 from provento.imports.errors import CellError
 from provento.imports.headers import ColumnField
-from provento.imports.keywords import is_blank, parse_entry_type, parse_status
+from provento.imports.keywords import is_blank, is_open_status, parse_entry_type, parse_status
 from provento.imports.layouts import TableRow
 from provento.imports.schemas import ImportRow, ImportRowError
 from provento.imports.text import collapse_whitespace, fold_text, get_excerpt
@@ -37,6 +37,9 @@ T = TypeVar("T")
 _RECEIVED_PREFIX = re.compile(r"(?:pag[oa]|recebid[oa]|paid|received|sim|ok)(?: em| dia| on)? ")
 _DEFAULT_SHEET_NAME = re.compile(r"(?:planilha|plan|pagina|folha|sheet) ?\d*")
 _BASIS_POINTS_PER_UNIT = 10_000
+_BASIS_POINTS_PER_PERCENT = 100
+# An amount that is merged over several rows belongs to the first, or it would be counted again.
+_AMOUNT_FIELDS = ("gross", "payout")
 
 
 @dataclass(frozen=True, slots=True)
@@ -46,6 +49,8 @@ class RowFormat:
     column_indexes: Mapping[ColumnField, int]
     max_cell_count: int | None
     has_status: bool
+    has_source_captions: bool
+    is_payout_percent: bool
     decimal_separators: frozenset[str]
     date_order: DateOrder | None
     default_year: int | None
@@ -53,7 +58,11 @@ class RowFormat:
 
     def get_text(self, table_row: TableRow, field: ColumnField) -> str:
         index = self.column_indexes.get(field)
-        text = "" if index is None else table_row.row.get_cell(index)
+        if index is None:
+            return ""
+        text = table_row.row.get_cell(index)
+        if not text and field not in _AMOUNT_FIELDS:
+            text = table_row.row.merged_texts.get(index, "")
         return "" if not text or is_blank(text) else text
 
 
@@ -85,7 +94,8 @@ class _RowParser:
         date = self._read_required("date", self._parse_service_date)
         source = self._read_source()
         gross_cents = self._read_required("gross", self._parse_gross)
-        entry_type = self._read("type", parse_entry_type) or "shift"
+        has_times = self._has_text("timeRange", "start", "end")
+        entry_type = self._read("type", lambda text: parse_entry_type(text, has_times)) or "shift"
         times = self._read_times(date) if entry_type == "shift" else None
         due_date = self._read_payment_date("dueDate", date)
         payment_date = self._read_payment_date("receivedDate", date)
@@ -118,6 +128,9 @@ class _RowParser:
         text = self._format.get_text(self._table_row, field)
         return parse(text) if text else None
 
+    def _has_text(self, *fields: ColumnField) -> bool:
+        return any(self._format.get_text(self._table_row, field) for field in fields)
+
     def _read_required(self, field: ColumnField, parse: Callable[[str], T]) -> T:
         value = self._read(field, parse)
         if value is None:
@@ -134,6 +147,8 @@ class _RowParser:
     def _read_source(self) -> str:
         if "source" in self._format.column_indexes:
             return self._read_required("source", _parse_name)
+        if self._format.has_source_captions and self._table_row.caption:
+            return collapse_whitespace(self._table_row.caption)[:MAX_NAME_LENGTH]
         # A workbook with no source column and no sheet per month has a sheet per source.
         sheet_name = self._table_row.sheet_name or ""
         if parse_period(sheet_name) or _DEFAULT_SHEET_NAME.fullmatch(fold_text(sheet_name)):
@@ -142,17 +157,23 @@ class _RowParser:
 
     def _read_times(self, date: datetime.date) -> ShiftTimes | None:
         times = self._read("timeRange", lambda text: build_shift_times(*parse_time_range(text)))
-        has_time = any(self._format.get_text(self._table_row, field) for field in ("start", "end"))
-        if times or not has_time:
+        if times or not self._has_text("start", "end"):
             return times
-        start_minutes = self._read_required("start", parse_time)
+        has_start_in_date = ":" in self._format.get_text(self._table_row, "date")
+        start_field: ColumnField = (
+            "date" if has_start_in_date and not self._has_text("start") else "start"
+        )
+        start_minutes = self._read_required(start_field, parse_time)
         end_minutes = self._read_required("end", lambda text: self._parse_end(text, date))
         return build_shift_times(start_minutes, end_minutes)
 
     def _read_payment_date(self, field: ColumnField, date: datetime.date) -> datetime.date | None:
-        return self._read(
-            field, lambda text: parse_payment_date(text, self._format.date_order, date)
-        )
+        def parse(text: str) -> datetime.date | None:
+            if is_open_status(text):
+                return None
+            return parse_payment_date(text, self._format.date_order, date)
+
+        return self._read(field, parse)
 
     def _parse_service_date(self, text: str) -> datetime.date:
         period = self._table_row.period
@@ -189,8 +210,12 @@ class _RowParser:
             raise
 
     def _parse_payout(self, text: str, gross_cents: int) -> int:
-        if text.endswith("%"):
-            cents = gross_cents * parse_percent(text) // _BASIS_POINTS_PER_UNIT
+        if text.endswith("%") or (self._format.is_payout_percent and "$" not in text):
+            basis_points = parse_percent(text)
+            # Below a `%` header, `0,5` can be a half or 0.5%.
+            if not text.endswith("%") and 0 < basis_points <= _BASIS_POINTS_PER_PERCENT:
+                raise CellError("invalid_amount")
+            cents = gross_cents * basis_points // _BASIS_POINTS_PER_UNIT
         else:
             cents = parse_amount(text, self._format.decimal_separators)
         if cents > gross_cents:

@@ -7,23 +7,26 @@ import re
 import warnings
 import zipfile
 from collections import Counter
-from collections.abc import Iterator
-from contextlib import closing
-from dataclasses import dataclass
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass, field
 from decimal import ROUND_HALF_UP, Decimal
 from itertools import groupby, islice
 
 import charset_normalizer
-import openpyxl
+from openpyxl.cell import Cell, MergedCell
+from openpyxl.reader.excel import ExcelReader
 
 from provento.imports import limits
 from provento.imports.errors import SpreadsheetError, create_too_many_rows_error
+from provento.imports.merged_cells import MergedCells
 from provento.imports.text import clean_cell
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of .xls files and of password-protected .xlsx files.
 _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _CELL_VALUE_TAG = re.compile(rb"<[vt]>[^<]")
+# `mmmm/yyyy`, after an optional locale code such as `[$-416]`.
+_MONTH_FORMAT = re.compile(r"(?:\[.*\])?m{2,}(?:[^d]|de)*", re.IGNORECASE)
 _DELIMITERS = ";\t,|"
 _DELIMITER_SAMPLE_LINE_COUNT = 100
 
@@ -33,6 +36,8 @@ class Row:
     number: int
     cells: list[str]
     has_invalid_quotes: bool = False
+    merged_texts: Mapping[int, str] = field(default_factory=dict)
+    """By column index, the text of each merged range that starts above this row."""
 
     def get_cell(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
@@ -120,23 +125,18 @@ def _read_xlsx_rows(data: bytes) -> Iterator[tuple[str, Row]]:
     try:
         _check_workbook_size(data)
         # openpyxl warns about features that it drops, and the warnings can quote cell values.
-        with (
-            warnings.catch_warnings(action="ignore"),
-            closing(
-                openpyxl.load_workbook(
-                    io.BytesIO(data), read_only=True, data_only=True, keep_links=False
-                )
-            ) as workbook,
-        ):
-            for worksheet in workbook.worksheets:
+        with warnings.catch_warnings(action="ignore"):
+            reader = ExcelReader(io.BytesIO(data), read_only=True, data_only=True, keep_links=False)
+            reader.read()
+            paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
+            for worksheet in reader.wb.worksheets:
+                merged_cells = MergedCells(reader.archive.read(paths[worksheet.title]))
                 # Some exporters declare wrong dimensions, which would truncate the sheet.
                 worksheet.reset_dimensions()
                 for number, cells in enumerate(worksheet.iter_rows(), start=1):
-                    texts = [
-                        "" if cell.value is None else _format_value(cell.value, cell.number_format)
-                        for cell in cells
-                    ]
-                    yield worksheet.title, Row(number, texts)
+                    if any(texts := _format_cells(cells)):
+                        merged_texts = merged_cells.read_row(number, texts)
+                        yield worksheet.title, Row(number, texts, merged_texts=merged_texts)
     except (SpreadsheetError, MemoryError):
         raise
     except Exception as error:
@@ -165,6 +165,19 @@ def _check_workbook_size(data: bytes) -> None:
         raise create_too_many_rows_error()
 
 
+def _format_cells(cells: Sequence[Cell | MergedCell]) -> list[str]:
+    texts = [
+        "" if cell.value is None else _format_value(cell.value, cell.number_format)
+        for cell in cells
+    ]
+    if texts.count("") == len(texts) - 1:
+        cell = next(cell for cell, text in zip(cells, texts, strict=True) if text)
+        # Excel stores a typed heading such as `Março 2026` as the first day of that month.
+        if isinstance(cell.value, datetime.date) and _MONTH_FORMAT.fullmatch(cell.number_format):
+            return [f"{cell.value:%m/%Y}"]
+    return texts
+
+
 def _format_value(value: object, number_format: str) -> str:
     """Return a typed cell as unambiguous text, so that CSV and XLSX share one set of parsers."""
     match value:
@@ -175,7 +188,9 @@ def _format_value(value: object, number_format: str) -> str:
         case float():
             return _format_number(Decimal(str(value)))
         case datetime.datetime():
-            return f"{value:%Y-%m-%d %H:%M}".removesuffix(" 00:00")
+            # A formula can leave 19:00 as 18:59:59.997.
+            rounded_value = value + datetime.timedelta(seconds=30)
+            return f"{rounded_value:%Y-%m-%d %H:%M}".removesuffix(" 00:00")
         case datetime.time():
             return f"{value:%H:%M}"
         case datetime.timedelta():

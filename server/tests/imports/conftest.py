@@ -17,13 +17,15 @@ def preview_csv():
 
 @pytest.fixture
 def preview_xlsx():
-    def preview(rows_by_sheet, number_formats=None, **options):
+    def preview(rows_by_sheet, number_formats=None, merged_ranges=(), **options):
         workbook = openpyxl.Workbook()
         workbook.remove(workbook.active)
         for name, rows in rows_by_sheet.items():
             worksheet = workbook.create_sheet(name)
             for row in rows:
                 worksheet.append(row)
+            for merged_range in merged_ranges:
+                worksheet.merge_cells(merged_range)
             for coordinate, number_format in (number_formats or {}).items():
                 worksheet[coordinate].number_format = number_format
         output = io.BytesIO()

@@ -1,4 +1,5 @@
 import io
+import sys
 import zipfile
 from pathlib import Path
 
@@ -10,6 +11,9 @@ from provento.imports.isolation import build_preview_json
 from provento.imports.schemas import ImportOptions
 
 WORKBOOK_PATH = Path(__file__).parent / "samples" / "sheet_per_month.xlsx"
+ENFORCED_LIMITS = [("READER_TIMEOUT_SECONDS", 1)]
+if sys.platform == "linux":
+    ENFORCED_LIMITS.append(("MAX_READER_MEMORY_BYTES", 50 * 1024 * 1024))
 
 
 def build_workbook_with_many_styles():
@@ -26,7 +30,7 @@ def build_workbook_with_many_styles():
 
 @pytest.mark.parametrize(
     ("limit_name", "value"),
-    [("MAX_READER_MEMORY_BYTES", 50 * 1024 * 1024), ("READER_TIMEOUT_SECONDS", 1)],
+    ENFORCED_LIMITS,
 )
 async def test_refuses_a_workbook_that_exceeds_a_resource_limit(monkeypatch, limit_name, value):
     monkeypatch.setattr(limits, limit_name, value)

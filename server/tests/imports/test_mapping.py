@@ -30,6 +30,16 @@ def get_fields(preview):
             "05/01/2026;UPA;900;pago",
             ["date", "source", "gross", "status"],
         ),
+        (
+            "Data;Valor/hora;Valor líquido;Vlr. pago ao colega;Total;Pagamento previsto",
+            "05/01/2026;75;850;300;900;10/02/2026",
+            ["date", None, None, "payout", "gross", "dueDate"],
+        ),
+        ("Date;Gross pay;Payment due", "2026-01-05;900;2026-02-05", ["date", "gross", "dueDate"]),
+        ("Data;Valor líquido", "05/01/2026;850", ["date", "gross"]),
+        ("Data;R$/h;Valor do ISS", "05/01/2026;125;450", ["date", None, None]),
+        ("Data;Qtd;Valor;Total", "05/01/2026;3;150;450", ["date", None, None, "gross"]),
+        ("Data;Horas;Valor;Total", "05/01/2026;12;900;2700", ["date", None, "gross", None]),
         ("Data;Início;Valor", "05/01/2026;07:00;900", ["date", None, "gross"]),
         ("Fecha;Centro;Importe", "05/01/2026;UPA;900", ["date", "source", "gross"]),
     ],
@@ -42,6 +52,14 @@ def test_file_without_a_header_keeps_its_first_row(preview_csv):
     preview = preview_csv("05/01/2026;UPA;7-19;900", "06/01/2026;UPA;19-7;950")
 
     assert [row.gross_cents for row in preview.rows] == [90000, 95000]
+
+
+def test_expense_sheet_is_not_read_as_income(preview_xlsx):
+    rows = [["Data", "Valor"], ["05/01/2026", 900]]
+
+    preview = preview_xlsx({"UPA": rows, "Despesas 2026": rows})
+
+    assert [layout.is_read for layout in preview.layouts] == [True, False]
 
 
 def test_mapping_option_replaces_the_suggestion(preview_csv):

@@ -31,7 +31,17 @@ def test_sample_gives_its_expected_rows(name):
 
 @pytest.mark.parametrize(
     "line",
-    ["Total de janeiro;;900;", ";Subtotal;900;", ";;900;", ";;0;", ";;(R$);", "Fevereiro", HEADER],
+    [
+        "Total de janeiro;;900;",
+        ";Subtotal;900;",
+        "31/01/2026;TOTAL JANEIRO;900;",
+        ";Total;Recebido;Pendente",
+        ";;900;",
+        ";;0;",
+        ";;(R$);",
+        "Fevereiro",
+        HEADER,
+    ],
 )
 def test_skips_totals_titles_and_repeated_headers(preview_csv, line):
     preview = preview_csv("Gerado em;16/12/2026", HEADER, ROW, line, ROW)
@@ -41,10 +51,21 @@ def test_skips_totals_titles_and_repeated_headers(preview_csv, line):
 
 
 @pytest.mark.parametrize(
-    "line", [";Total Saúde;900;", ";;450;", "26/01/2026", ";Hospital;900;Pago", ";;R$ 450;"]
+    "line",
+    [";Total Saúde;900;", ";;450;", "26/01/2026", ";Hospital;900;Pago", ";;R$ 450;", ";UPA;;"],
 )
 def test_reports_incomplete_rows(preview_csv, line):
     assert [error.row_number for error in preview_csv(HEADER, ROW, line).errors] == [3]
+
+
+def test_source_named_total_keeps_its_rows(preview_csv):
+    assert len(preview_csv(HEADER, "05/01/2026;Total;900;", "06/01/2026;Total;900;").rows) == 2
+
+
+def test_header_can_span_two_rows(preview_csv):
+    preview = preview_csv("Data;Horário;;Valor", ";Entrada;Saída;", "05/01/2026;07:00;19:00;900")
+
+    assert [(row.start, row.end) for row in preview.rows] == [("07:00", "19:00")]
 
 
 def test_error_names_its_sheet(preview_xlsx):

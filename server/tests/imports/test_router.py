@@ -1,8 +1,15 @@
 import json
+from unittest.mock import patch
 
 import pytest
 
 CSV = b"Data;Local;Valor\n05/01;UPA;1.200,50\n"
+
+
+@pytest.fixture
+def mocked_start():
+    with patch("provento.imports.router.start_fork_server") as mock:
+        yield mock
 
 
 def post_preview(client, content=CSV, **form):
@@ -52,3 +59,7 @@ class TestRateLimit:
         await post_preview(client)
 
         assert (await post_preview(client)).status_code == 429
+
+
+async def test_start_up_starts_the_fork_server(mocked_start, client):
+    mocked_start.assert_called_once()

@@ -24,6 +24,7 @@ def preview_row(preview_csv):
         ({"status": "não recebido"}, (False, None, None)),
         ({"status": "1.200,00"}, (True, None, None)),
         ({"status": "pago em 10/02"}, (True, date(2026, 2, 10), None)),
+        ({"receivedDate": "aguardando"}, (False, None, None)),
         ({"receivedDate": "10/02/2026"}, (True, date(2026, 2, 10), None)),
         ({"status": "pendente", "receivedDate": "10/02/2026"}, (False, None, date(2026, 2, 10))),
     ],
@@ -43,6 +44,30 @@ def test_end_with_a_date_gives_a_36_hour_shift(preview_row):
     [row] = preview_row(start="05/01/2026 07:00", end="06/01/2026 19:00").rows
 
     assert (row.start, row.end, row.end_day_offset) == ("07:00", "19:00", 1)
+
+
+def test_start_with_a_date_is_also_the_service_date(preview_csv):
+    [row] = preview_csv("Início;Término;Valor", "05/01/2026 19:00;06/01/2026 07:00;900").rows
+
+    assert (row.date, row.start, row.end) == (date(2026, 1, 5), "19:00", "07:00")
+
+
+@pytest.mark.parametrize(("header", "expected"), [("% repasse", 60000), ("Repasse 5%", 5000)])
+def test_header_gives_the_unit_of_a_payout(preview_csv, header, expected):
+    [row] = preview_csv(f"Data;Valor;{header}", "05/01/2026;1200;50").rows
+
+    assert row.payout_cents == expected
+
+
+def test_fraction_below_a_percent_header_is_reported(preview_csv):
+    [error] = preview_csv("Data;Valor;Repasse (%)", "05/01/2026;1200;0,5").errors
+
+    assert error.field == "payout"
+
+
+@pytest.mark.parametrize(("time_range", "expected"), [("7-19", "shift"), ("", "salary")])
+def test_fixed_work_with_times_is_a_shift(preview_row, time_range, expected):
+    assert preview_row(timeRange=time_range, type="Fixo").rows[0].type == expected
 
 
 def test_only_shifts_have_times(preview_row):
@@ -74,6 +99,16 @@ def test_unquoted_decimal_comma_is_reported(preview_csv):
     preview = preview_csv("Data,Local,Valor", "05/01/2026,UPA,900", "06/01/2026,UPA,1200,50")
 
     assert [error.code for error in preview.errors] == ["extra_cells"]
+
+
+def test_section_captions_are_the_sources(preview_csv):
+    preview = preview_csv("Santa Clara", "Data;Valor", "05/01/2026;900", "UPA", "06/01/2026;900")
+
+    assert [row.source for row in preview.rows] == ["Santa Clara", "UPA"]
+
+
+def test_single_title_is_not_a_source(preview_csv):
+    assert preview_csv("Meus plantões", "Data;Valor", "05/01/2026;900").rows[0].source == ""
 
 
 def test_sheet_name_is_the_source_unless_it_is_a_month_or_a_default(preview_xlsx):

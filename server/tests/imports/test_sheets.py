@@ -1,7 +1,7 @@
 import io
 import zipfile
 from contextlib import suppress
-from datetime import date, time
+from datetime import date, datetime, time
 
 import pytest
 from hypothesis import given, seed
@@ -58,6 +58,42 @@ def test_typed_cells_are_read_by_value(preview_xlsx):
 
     assert (row.date, row.start, row.end) == (date(2026, 1, 5), "19:00", "00:00")
     assert (row.gross_cents, row.payout_cents) == (83333, 20833)
+
+
+def test_typed_time_rounds_to_the_minute(preview_xlsx):
+    start = datetime.fromisoformat("2026-01-05 18:59:59.997")
+
+    [row] = preview_xlsx({"UPA": [["Início", "Fim", "Valor"], [start, time(7), 900]]}).rows
+
+    assert row.start == "19:00"
+
+
+def test_date_formatted_as_a_month_is_a_heading(preview_xlsx):
+    rows = [[date(2026, 3, 1)], ["Dia", "Valor"], [5, 900]]
+
+    [row] = preview_xlsx({"UPA": rows}, number_formats={"A1": "[$-416]mmm\\-yy;@"}).rows
+
+    assert row.date == date(2026, 3, 5)
+
+
+def test_merged_cell_applies_to_the_rows_that_it_spans(preview_xlsx):
+    rows = [["Data", "Valor", "Pago"], ["05/01/2026", 900, "sim"], [None, 950], ["06/01/2026", 900]]
+
+    preview = preview_xlsx({"UPA": rows}, merged_ranges=["A2:A3", "C2:C3"])
+
+    assert [(row.date.day, row.is_received) for row in preview.rows] == [
+        (5, True),
+        (5, True),
+        (6, False),
+    ]
+
+
+def test_merged_amount_is_counted_once(preview_xlsx):
+    rows = [["Data", "Valor"], ["05/01/2026", 1800], ["06/01/2026"]]
+
+    preview = preview_xlsx({"UPA": rows}, merged_ranges=["B2:B3"])
+
+    assert [(error.row_number, error.field) for error in preview.errors] == [(3, "gross")]
 
 
 @pytest.mark.parametrize(
