@@ -27,6 +27,7 @@ async function main(): Promise<void> {
     apiPort: await readPort('API_PORT', 8000),
     smtpPort: await readPort('SMTP_SINK_PORT', 8025),
     previewPort: await readPort('PREVIEW_PORT', 5173),
+    billingPort: await readPort('FAKE_BILLING_PORT', 8026),
     mailFile: path.join(ROOT_DIRECTORY, '.cache/mail.jsonl'),
   };
   const metroPort = await readPort('RCT_METRO_PORT', 8081);

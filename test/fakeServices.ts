@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { View } from 'react-native';
 import type { Timestamp } from '../src/domain/types';
+import { createBillingService } from '../src/services/native/billing';
 import type { DatePickerProps, PickResult, Services } from '../src/services/types';
 
 /** Noon in São Paulo, which is the same calendar date in almost every time zone. */
@@ -96,6 +97,7 @@ export function createFakeServices<Overrides extends Partial<Services>>(override
     haptics: { trigger: jest.fn() },
     deviceInfo: { appVersion: '1.0.0', getLanguageTags: () => ['en-US'] },
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    createBillingService,
   } satisfies Services;
   return Object.assign(services, overrides);
 }

@@ -4,6 +4,8 @@ import type { AuthSession } from '../../src/api/endpoints/auth';
 import { App } from '../../src/App';
 import { writeJson } from '../../src/sync/storage/json';
 import { ACCOUNT_KEY } from '../../src/sync/storage/keys';
+import { BillingPanel } from '../billing/BillingPanel';
+import { FakeBilling } from '../billing/FakeBilling';
 import { loadFonts } from './loadFonts';
 import { createBrowserServices } from './services/createBrowserServices';
 
@@ -17,11 +19,18 @@ declare global {
 // Detaches inactive screens, as on a phone. It is off by default in a browser.
 enableScreens();
 
-const services = createBrowserServices(import.meta.env.VITE_API_URL);
+const billing = new FakeBilling(import.meta.env.VITE_BILLING_URL);
+const services = createBrowserServices(import.meta.env.VITE_API_URL, billing);
 if (window.initialSession) {
   await writeJson(services.storage, ACCOUNT_KEY, window.initialSession.account);
   await services.tokenStorage.setToken(window.initialSession.token);
 }
 
+// Tests and screenshots run a production build, which shows the panel only on request.
+const hasBillingPanel = import.meta.env.DEV || new URLSearchParams(location.search).has('billing');
+const app = <App services={services} />;
+
 await loadFonts();
-createRoot(document.getElementById('root')!).render(<App services={services} />);
+createRoot(document.getElementById('root')!).render(
+  hasBillingPanel ? <BillingPanel billing={billing}>{app}</BillingPanel> : app,
+);

@@ -2,7 +2,7 @@ import { deleteAccount } from '../../src/api/endpoints/account';
 import { ApiError } from '../../src/api/errors';
 import { toCalendarDate } from '../../src/domain/dates';
 import { buildDemoLedger } from './demoLedger';
-import { registerAccount, seedLedger } from './seeding';
+import { registerAccount, seedLedger, subscribeIndefinitely } from './seeding';
 
 export const DEMO_CREDENTIALS = { email: 'helena@example.com', password: 'plantao-demo' };
 
@@ -14,7 +14,10 @@ function isEmailTaken(error: unknown): boolean {
 export async function ensureDemoAccount(apiUrl: string): Promise<void> {
   try {
     const api = await registerAccount(apiUrl, DEMO_CREDENTIALS);
-    await seedLedger(api, buildDemoLedger(toCalendarDate(new Date()))).catch(async error => {
+    await Promise.all([
+      subscribeIndefinitely(apiUrl, api),
+      seedLedger(api, buildDemoLedger(toCalendarDate(new Date()))),
+    ]).catch(async error => {
       // Otherwise the next start would find the account and leave it empty.
       await deleteAccount(api);
       throw error;

@@ -1,13 +1,16 @@
 import { v4 as createUuid } from 'uuid';
 import { createApiClient, type ApiClient } from '../../src/api/client';
-import { updateAccount } from '../../src/api/endpoints/account';
+import { getAccount, updateAccount } from '../../src/api/endpoints/account';
 import { signUp, type SignInRequest } from '../../src/api/endpoints/auth';
 import { pushOperations } from '../../src/api/endpoints/sync';
 import { ApiError } from '../../src/api/errors';
 import { MAX_RECORDS_PER_REQUEST } from '../../src/domain/limits';
 import type { Entry, LedgerChange, Source } from '../../src/domain/types';
+import { createActivation } from '../billing/events';
+import { sendBillingEvent } from '../billing/sendBillingEvent';
 
 const PROFILE = { displayName: 'Helena Prado', cpf: '52998224725' };
+const CENTURY_DAYS = 36_525;
 
 export interface LedgerRecords {
   sources?: Source[];
@@ -27,6 +30,12 @@ export async function registerAccount(
   const api = createClient(apiUrl, token);
   await updateAccount(api, PROFILE);
   return api;
+}
+
+/** Keeps the account writable whatever the date on the server or the device. */
+export async function subscribeIndefinitely(apiUrl: string, api: ApiClient): Promise<void> {
+  const { id } = await getAccount(api);
+  await sendBillingEvent(apiUrl, id, createActivation(0, CENTURY_DAYS));
 }
 
 /** Pushes the records, as a device would. */

@@ -5,16 +5,22 @@ import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { nativeConfig } from '../../src/config/nativeConfig';
 import { createNativeServices } from '../../src/services/native/createNativeServices';
+import { BillingPanel } from '../billing/BillingPanel';
+import { FakeBilling } from '../billing/FakeBilling';
 
-/** The API of `npm run dev`, as an emulator or a simulator reaches it. */
-const LOCAL_API_URL = Platform.select({
-  android: 'http://10.0.2.2:8000',
-  ios: 'http://localhost:8000',
-});
+/** The host of `npm run dev`, as an emulator or a simulator reaches it. */
+const LOCAL_HOST = Platform.select({ android: '10.0.2.2', ios: 'localhost' });
+const FAKE_BILLING_PORT = 8026;
 
-const services = createNativeServices({
-  ...nativeConfig,
-  apiUrl: nativeConfig.apiUrl ?? LOCAL_API_URL,
-});
+const apiUrl = nativeConfig.apiUrl ?? `http://${LOCAL_HOST}:8000`;
+const billing = new FakeBilling(`http://${new URL(apiUrl).hostname}:${FAKE_BILLING_PORT}`);
+const services = {
+  ...createNativeServices({ ...nativeConfig, apiUrl }),
+  createBillingService: billing.createService,
+};
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.registerComponent(appName, () => () => (
+  <BillingPanel billing={billing}>
+    <App services={services} />
+  </BillingPanel>
+));

@@ -12,6 +12,8 @@ export interface StackSettings {
   apiPort: number;
   smtpPort: number;
   previewPort: number;
+  /** Of the process that signs the fake billing's events. */
+  billingPort: number;
   /** The SMTP sink appends each message to this file. */
   mailFile: string;
 }

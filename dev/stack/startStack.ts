@@ -53,11 +53,14 @@ async function waitForUrl(url: string, isRunning: () => boolean): Promise<void> 
 }
 
 /**
- * Migrates the database and starts the API, the worker, the SMTP sink and `appCommands`.
- * Resolves when the API and the preview answer. When one process exits, all are stopped.
+ * Migrates the database and starts the API, the worker, the SMTP sink, the billing signer and
+ * `appCommands`. Resolves when they answer. When one process exits, all are stopped.
  */
 export async function startStack(settings: StackSettings, options: StackOptions): Promise<Stack> {
   const apiUrl = getLocalUrl(settings.apiPort);
+  const previewUrl = getLocalUrl(settings.previewPort);
+  const billingUrl = getLocalUrl(settings.billingPort);
+  const billing = `tsx dev/billing/signingServer.ts ${settings.billingPort} ${apiUrl} ${previewUrl}`;
   const { commands, result } = concurrently(
     [
       ...toCommandInputs(getServerCommands(settings), SERVER_DIRECTORY, {
@@ -65,7 +68,10 @@ export async function startStack(settings: StackSettings, options: StackOptions)
         ...options.serverEnvironment,
         PYTHONUNBUFFERED: '1',
       }),
-      ...toCommandInputs(options.appCommands, ROOT_DIRECTORY, { VITE_API_URL: apiUrl }),
+      ...toCommandInputs({ billing, ...options.appCommands }, ROOT_DIRECTORY, {
+        VITE_API_URL: apiUrl,
+        VITE_BILLING_URL: billingUrl,
+      }),
     ],
     {
       killOthersOn: ['success', 'failure'],
@@ -86,7 +92,8 @@ export async function startStack(settings: StackSettings, options: StackOptions)
 
   try {
     await waitForUrl(`${apiUrl}/ready`, isRunning);
-    await waitForUrl(getLocalUrl(settings.previewPort), isRunning);
+    await waitForUrl(billingUrl, isRunning);
+    await waitForUrl(previewUrl, isRunning);
   } catch (error) {
     await stop();
     throw error;

@@ -27,7 +27,9 @@ async function createSettings(temporaryDirectory: string): Promise<StackSettings
   const runName = `provento_e2e_${randomBytes(4).toString('hex')}`;
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname = `/${runName}`;
-  const [apiPort, smtpPort, previewPort] = await Promise.all([0, 0, 0].map(probePort));
+  const [apiPort, smtpPort, previewPort, billingPort] = await Promise.all(
+    [0, 0, 0, 0].map(probePort),
+  );
   return {
     databaseUrl: databaseUrl.href,
     redisUrl: process.env.REDIS_URL ?? DEFAULT_REDIS_URL,
@@ -35,6 +37,7 @@ async function createSettings(temporaryDirectory: string): Promise<StackSettings
     apiPort,
     smtpPort,
     previewPort,
+    billingPort,
     mailFile: path.join(temporaryDirectory, 'mail.jsonl'),
   };
 }

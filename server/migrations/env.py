@@ -4,6 +4,7 @@ from sqlalchemy import NullPool, create_engine
 # Importing a models module registers its tables with Base.metadata.
 import provento.accounts.models
 import provento.auth.models
+import provento.billing.models
 import provento.entries.models
 import provento.scans.models
 import provento.sources.models

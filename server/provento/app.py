@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from provento.accounts.router import router as accounts_router
 from provento.auth.router import router as auth_router
+from provento.billing.router import router as billing_router
 from provento.error_handlers import add_error_handlers
 from provento.errors import ErrorResponse
 from provento.health.router import router as health_router
@@ -53,6 +54,7 @@ def create_api() -> FastAPI:
     router.include_router(health_router)
     router.include_router(auth_router)
     router.include_router(accounts_router)
+    router.include_router(billing_router)
     router.include_router(sync_router)
     router.include_router(scans_router, max_body_size=10 * MEGABYTE + MULTIPART_OVERHEAD_BYTES)
     router.include_router(imports_router, max_body_size=5 * MEGABYTE + MULTIPART_OVERHEAD_BYTES)

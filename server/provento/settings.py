@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from limits import parse_many
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -50,6 +50,10 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_implicit_tls: bool = False
+
+    billing_secret: StrongSecret | None = None
+    billing_checkout_url: HttpUrl | None = None
+    subscription_price_cents: int = Field(default=2990, ge=1)
 
     rate_limit_auth_per_ip: RateLimit = "60/minute"
     rate_limit_sign_up: RateLimit = "20/hour"

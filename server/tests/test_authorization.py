@@ -23,6 +23,7 @@ PUBLIC_PATHS = {
     "/auth/sign-in",
     "/auth/password-reset",
     "/auth/password-reset/confirm",
+    "/billing/events",
 }
 PRIVATE_ROUTES = [
     (method, path)

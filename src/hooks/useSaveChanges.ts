@@ -1,9 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/Toast';
+import { isReadOnly } from '../domain/subscription';
 import type { LedgerChange } from '../domain/types';
+import { useAppNavigation } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { useSession } from '../sync/SessionProvider';
+import { getCachedSubscription } from './useSubscription';
 
 interface SaveOptions {
   /** The toast shown after saving. */
@@ -16,34 +19,43 @@ interface SaveOptions {
 /** Resolves to whether the changes are stored on the device. On failure the user has been told. */
 export type SaveChanges = (changes: LedgerChange[], options: SaveOptions) => Promise<boolean>;
 
-/** The one way for a screen to write to the ledger. */
+/** The one way for a screen to write to the ledger. When read-only, it opens Subscription instead. */
 export function useSaveChanges(): SaveChanges {
   const { t } = useTranslation();
-  const { haptics, crashReporter } = useServices();
+  const navigation = useAppNavigation();
+  const { clock, haptics, crashReporter } = useServices();
   const { saveChanges } = useSession();
 
-  return useCallback(
-    async (changes, { message, canUndo, isAtomic }) => {
-      function reportFailure(error: unknown) {
+  const runWrite = useCallback(
+    async (write: () => Promise<void>) => {
+      if (isReadOnly(getCachedSubscription(), clock.getTime())) {
+        navigation.navigate('Subscription');
+        return false;
+      }
+      try {
+        await write();
+        return true;
+      } catch (error) {
         crashReporter.reportError(error as Error);
         haptics.trigger('error');
         showToast({ message: t('saveFailed'), isError: true });
-      }
-
-      try {
-        const { undo } = await saveChanges(changes, { isAtomic });
-        const undoAction = {
-          label: t('undo'),
-          onPress: () => undo().then(() => showToast({ message: t('undone') }), reportFailure),
-        };
-        haptics.trigger('success');
-        showToast({ message, action: canUndo ? undoAction : undefined });
-        return true;
-      } catch (error) {
-        reportFailure(error);
         return false;
       }
     },
-    [t, haptics, crashReporter, saveChanges],
+    [t, navigation, clock, haptics, crashReporter],
+  );
+
+  return useCallback(
+    (changes, { message, canUndo, isAtomic }) =>
+      runWrite(async () => {
+        const { undo } = await saveChanges(changes, { isAtomic });
+        const undoAction = {
+          label: t('undo'),
+          onPress: () => runWrite(() => undo().then(() => showToast({ message: t('undone') }))),
+        };
+        haptics.trigger('success');
+        showToast({ message, action: canUndo ? undoAction : undefined });
+      }),
+    [t, haptics, saveChanges, runWrite],
   );
 }

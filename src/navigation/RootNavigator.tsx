@@ -12,6 +12,8 @@ import { remindersScreens } from '../features/reminders/routes';
 import { scansScreens } from '../features/scans/routes';
 import { sourcesScreens } from '../features/sources/routes';
 import { subscriptionScreens } from '../features/subscription/routes';
+import { SubscriptionGate } from '../features/subscription/SubscriptionGate';
+import { SubscriptionRefresher } from '../features/subscription/SubscriptionRefresher';
 import { syncScreens } from '../features/sync/routes';
 import { taxReportScreens } from '../features/taxReport/routes';
 import { useSessionStore } from '../store/sessionStore';
@@ -35,9 +37,28 @@ const signedInScreens = {
   ...taxReportScreens,
 };
 
+/** The screens that exist only to write. A read-only account sees Subscription instead. */
+const WRITE_ROUTES: ReadonlySet<string> = new Set<keyof RootParamList>([
+  'EntryForm',
+  'Import',
+  'ReceiptForm',
+  'RecordPayment',
+  'Scan',
+  'SourceForm',
+]);
+
+function renderGate({ children }: { children: ReactElement }): ReactElement {
+  return <SubscriptionGate>{children}</SubscriptionGate>;
+}
+
 function renderScreens(screens: object): ReactElement[] {
   return Object.entries(screens).map(([name, component]: [string, ComponentType]) => (
-    <Stack.Screen key={name} name={name as keyof RootParamList} component={component} />
+    <Stack.Screen
+      key={name}
+      name={name as keyof RootParamList}
+      component={component}
+      layout={WRITE_ROUTES.has(name) ? renderGate : undefined}
+    />
   ));
 }
 
@@ -51,6 +72,7 @@ export function RootNavigator() {
         {renderScreens(isSignedIn ? signedInScreens : authScreens)}
       </Stack.Navigator>
       {isSignedIn && <ReminderScheduler />}
+      {isSignedIn && <SubscriptionRefresher />}
     </>
   );
 }

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { ApiClient } from '../api/client';
+import type { Subscription } from '../domain/subscription';
 import type { Timestamp } from '../domain/types';
 
 export interface Clock {
@@ -100,6 +102,15 @@ export interface CrashReporter {
   reportError(error: Error): void;
 }
 
+/** Each method resolves to the subscription afterwards. A rejection leaves it unchanged. */
+export interface BillingService {
+  getStatus(): Promise<Subscription>;
+  /** The status is not yet `active` if payment continues outside the app. */
+  subscribe(): Promise<Subscription>;
+  restore(): Promise<Subscription>;
+  requestRefund(): Promise<Subscription>;
+}
+
 /** Everything that depends on the platform. An entry point passes it to `<App>`. */
 export interface Services {
   apiUrl: string;
@@ -114,4 +125,5 @@ export interface Services {
   haptics: Haptics;
   deviceInfo: DeviceInfo;
   crashReporter: CrashReporter;
+  createBillingService(api: ApiClient): BillingService;
 }

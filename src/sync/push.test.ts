@@ -1,4 +1,5 @@
 import { buildEntry, buildInstallment, buildPayout, buildReceipt } from '../../test/builders';
+import { buildTrial } from '../../test/subscriptionBuilders';
 import { DEFAULT_TIME } from '../../test/fakeServices';
 import {
   deleteEntry,
@@ -143,7 +144,8 @@ describe('an operation answered with 402', () => {
   async function setUpExpiredSubscription() {
     const setup = await setUpSyncedDevices();
     const [earlyEntry, lateEntry] = [buildEntry(), buildEntry()];
-    setup.user.expiredAt = DEFAULT_TIME + 1000;
+    setup.user.subscription.status = 'expired';
+    setup.user.subscription.expiresAt = new Date(DEFAULT_TIME + 1000).toISOString();
     await setup.phone.save(upsertEntry(earlyEntry));
     setup.advanceTime();
     await setup.phone.save(upsertEntry(lateEntry));
@@ -165,7 +167,7 @@ describe('an operation answered with 402', () => {
   test('is accepted after a renewal', async () => {
     const { phone, user, lateEntry } = await setUpExpiredSubscription();
 
-    user.expiredAt = null;
+    user.subscription = buildTrial(DEFAULT_TIME);
     await phone.sync();
 
     expect(user.ledger.records.entries.has(lateEntry.id)).toBe(true);

@@ -1,9 +1,10 @@
 import type { Account } from '../../src/api/endpoints/account';
 import type { AuthSession } from '../../src/api/endpoints/auth';
-import type { Timestamp } from '../../src/domain/types';
+import type { Subscription } from '../../src/domain/subscription';
 import type { Clock } from '../../src/services/types';
 import { createTestId } from '../builders';
 import { FakeScanReader } from './FakeScanReader';
+import { buildTrial } from '../subscriptionBuilders';
 import { ServerLedger } from './ServerLedger';
 import { HttpError } from './types';
 
@@ -12,8 +13,7 @@ export interface User {
   password: string;
   /** The code in the latest password reset e-mail, until it is used. */
   resetCode: string | null;
-  /** Operations with a later timestamp are answered with 402. */
-  expiredAt: Timestamp | null;
+  subscription: Subscription;
   ledger: ServerLedger;
   liveListeners: Set<() => void>;
 }
@@ -39,7 +39,7 @@ export class Database {
       },
       password,
       resetCode: null,
-      expiredAt: null,
+      subscription: buildTrial(this.clock.getTime()),
       ledger: new ServerLedger(),
       liveListeners: new Set(),
     };

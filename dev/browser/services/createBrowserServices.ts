@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { version } from '../../../package.json';
 import type { NetworkMonitor, Services, TokenStorage } from '../../../src/services/types';
+import type { FakeBilling } from '../../billing/FakeBilling';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { notifications } from './notifications';
@@ -25,7 +26,7 @@ const network: NetworkMonitor = {
   },
 };
 
-export function createBrowserServices(apiUrl: string): Services {
+export function createBrowserServices(apiUrl: string, billing: FakeBilling): Services {
   return {
     apiUrl,
     clock: { getTime: () => Date.now() },
@@ -35,6 +36,7 @@ export function createBrowserServices(apiUrl: string): Services {
     DatePicker,
     filePicker,
     sharing,
+    createBillingService: billing.createService,
     notifications,
     haptics: { trigger: feedback => console.debug(`Haptic feedback: ${feedback}`) },
     deviceInfo: { appVersion: version, getLanguageTags: () => [...navigator.languages] },

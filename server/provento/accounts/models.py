@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, String, func
+from sqlalchemy import CheckConstraint, String, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from provento.database import Base, BigInt, create_enum_type
@@ -22,9 +22,6 @@ class User(Base):
     display_name: Mapped[str | None] = mapped_column(String(MAX_NAME_LENGTH))
     cpf: Mapped[str | None]
     referral_code: Mapped[str] = mapped_column(String(REFERRAL_CODE_LENGTH), unique=True)
-    referrer_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
     # The last revision given to one of the user's records. Pull cursors count in these.
     revision: Mapped[BigInt] = mapped_column(server_default="0")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from provento.accounts import service
 from provento.accounts.schemas import Account, AccountExport, AccountUpdate
 from provento.auth.dependencies import CurrentUser
-from provento.dependencies import DatabaseSession
+from provento.dependencies import AppResources, DatabaseSession
 from provento.sync.dependencies import NotifyDevices
 
 router = APIRouter(prefix="/account", tags=["account"])
@@ -25,9 +25,11 @@ async def update_account(
 
 
 @router.get("/export")
-async def export_account(user: CurrentUser, database: DatabaseSession) -> AccountExport:
-    """Returns the profile and the whole ledger."""
-    return await service.build_export(database, user)
+async def export_account(
+    user: CurrentUser, database: DatabaseSession, resources: AppResources
+) -> AccountExport:
+    """Returns the profile, the subscription and the whole ledger."""
+    return await service.build_export(database, user, resources.settings.subscription_price_cents)
 
 
 @router.delete("", status_code=204)

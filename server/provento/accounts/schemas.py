@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict
 
+from provento.billing.schemas import Subscription
 from provento.entries.schemas import Entry
 from provento.schemas import Language, Name, Schema
 from provento.sources.schemas import Source
@@ -31,5 +32,6 @@ class AccountExport(Schema):
     exported_at: datetime
     account: Account
     language: Language
+    subscription: Subscription
     sources: list[Source]
     entries: list[Entry]

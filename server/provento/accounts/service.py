@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from provento.accounts.models import REFERRAL_CODE_LENGTH, DeletedUser, User
 from provento.accounts.schemas import Account, AccountExport
+from provento.billing.service import build_subscription, start_trial
 from provento.entries.models import EntryRow
 from provento.entries.queries import select_entries_json
 from provento.errors import InvalidFieldError
@@ -31,18 +32,19 @@ async def create_user(
     language: Language,
     referrer_code: str | None,
 ) -> User:
+    referrer_id = await _get_referrer_id(database, referrer_code) if referrer_code else None
     statement = insert(User).values(
         email=email,
         password_hash=password_hash,
         language=language,
         referral_code=_generate_referral_code(),
-        referrer_id=await _get_referrer_id(database, referrer_code) if referrer_code else None,
     )
     user = await database.scalar(
         statement.on_conflict_do_nothing(index_elements=[User.email]).returning(User)
     )
     if user is None:
         raise InvalidFieldError(["email"], "email_taken")
+    start_trial(database, user.id, user.created_at, referrer_id)
     return user
 
 
@@ -57,7 +59,7 @@ async def _get_referrer_id(database: AsyncSession, referral_code: str) -> UUID:
     return referrer_id
 
 
-async def build_export(database: AsyncSession, user: User) -> AccountExport:
+async def build_export(database: AsyncSession, user: User, list_price_cents: int) -> AccountExport:
     # One statement reads one snapshot, so every exported entry has its source.
     statement = select(
         select_sources_json(SourceRow.user_id == user.id).label("sources"),
@@ -68,6 +70,7 @@ async def build_export(database: AsyncSession, user: User) -> AccountExport:
         exported_at=datetime.now(UTC),
         account=Account.model_validate(user),
         language=user.language,
+        subscription=await build_subscription(database, user.id, list_price_cents),
         sources=ledger["sources"],
         entries=ledger["entries"],
     )

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends, FastAPI, Form, Response, UploadFile
 from pydantic import ValidationError
 
 from provento.auth.dependencies import limit_upload_rate
+from provento.billing.access import require_subscription
 from provento.dependencies import DatabaseSession
 from provento.errors import ApiError, InvalidFieldError
 from provento.imports.errors import SpreadsheetError
@@ -22,7 +23,11 @@ async def _prepare_reader(_app: FastAPI) -> AsyncIterator[None]:
 router = APIRouter(prefix="/imports", tags=["imports"], lifespan=_prepare_reader)
 
 
-@router.post("/preview", response_model=ImportPreview, dependencies=[Depends(limit_upload_rate)])
+@router.post(
+    "/preview",
+    response_model=ImportPreview,
+    dependencies=[Depends(require_subscription), Depends(limit_upload_rate)],
+)
 async def preview_import(
     file: UploadFile,
     database: DatabaseSession,

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Form, UploadFile
 
 from provento.auth.dependencies import CurrentUser, limit_upload_rate
+from provento.billing.access import require_subscription
 from provento.dependencies import DatabaseSession, RedisClient
 from provento.errors import ApiError
 from provento.scans import service
@@ -15,7 +16,9 @@ from provento.schemas import CalendarDate, Name
 router = APIRouter(prefix="/scans", tags=["scans"])
 
 
-@router.post("", status_code=201, dependencies=[Depends(limit_upload_rate)])
+@router.post(
+    "", status_code=201, dependencies=[Depends(require_subscription), Depends(limit_upload_rate)]
+)
 async def create_scan(
     file: UploadFile,
     name: Annotated[Name, Form()],

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from provento.accounts.models import User
+from provento.billing.access import refuse_operations_after_expiry
 from provento.clock import get_timestamp
 from provento.errors import AccountDeletedError, FieldError, ValidationFailedError
 from provento.json_sql import insert_json_rows
@@ -33,11 +34,17 @@ _INSERT_APPLIED_OPERATIONS = (
 async def apply_operations(
     database: AsyncSession, user_id: UUID, operations: Sequence[Operation]
 ) -> PushResponse:
-    """Raises `ValidationFailedError` naming every refused operation; the caller rolls back."""
+    """Raises a 402 or 422 `ApiError` naming every refused operation; the caller rolls back."""
     ids = collect_record_ids(operations)
     last_revision = await _reserve_revisions(database, user_id, ids.written_count)
     server_time = get_timestamp()
     unapplied_ids = await _record_operations(database, user_id, operations)
+    timestamps_by_index = {
+        index: operation.timestamp
+        for index, operation in enumerate(operations)
+        if operation.id in unapplied_ids
+    }
+    await refuse_operations_after_expiry(database, user_id, timestamps_by_index)
     stored = await load_working_set(database, user_id, ids)
 
     merged = stored.copy()

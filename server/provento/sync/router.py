@@ -18,7 +18,7 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 async def push_operations(
     body: PushRequest, user: CurrentUser, database: DatabaseSession, notify_devices: NotifyDevices
 ) -> PushResponse:
-    """Applies all operations, or none: a 422 names each refused one by its index."""
+    """Applies all operations, or none: a 402 or 422 names each refused one by its index."""
     response = await apply_operations(database, user.id, body.operations)
     notify_devices(user.id)
     return response

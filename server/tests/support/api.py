@@ -37,7 +37,7 @@ def _get_password_hash():
     return argon2.using(memory_cost=8, rounds=1, parallelism=1).hash(PASSWORD)
 
 
-async def create_user_session(resources):
+async def create_user_session(resources, referrer_code=None):
     """Signs up a user whose password is `PASSWORD`, without the cost of a full-strength hash."""
     async with resources.session_factory.begin() as database:
         user = await create_user(
@@ -45,7 +45,7 @@ async def create_user_session(resources):
             email=create_email(),
             password_hash=_get_password_hash(),
             language="en",
-            referrer_code=None,
+            referrer_code=referrer_code,
         )
         return await create_session(database, resources.settings.session_secret, user)
 

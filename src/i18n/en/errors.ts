@@ -7,6 +7,11 @@ export const errors = {
     timeout: 'The server took too long to answer. Try again.',
     service_unavailable: 'The service is unavailable right now. Try again in a few minutes.',
     rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+    billing_unavailable:
+      'Payments are unavailable right now. Nothing has changed. Try again later.',
+    already_subscribed: 'This account already has an active subscription.',
+    refund_unavailable: 'The 15 days to ask for a refund have passed.',
+    subscription_required: 'This needs an active subscription. See Subscription in Settings.',
     invalid: "This value wasn't accepted. Check it and try again.",
     too_long: 'This text is too long.',
     invalid_credentials: 'Wrong e-mail or password.',

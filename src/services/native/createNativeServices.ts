@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../types';
+import { createBillingService } from './billing';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { deviceInfo } from './deviceInfo';
@@ -29,5 +30,6 @@ export function createNativeServices(settings: NativeSettings): Services {
     notifications: createNotifications(),
     haptics,
     deviceInfo,
+    createBillingService,
   };
 }

@@ -1,5 +1,6 @@
 import type { AccountUpdate } from '../../../src/api/endpoints/account';
 import type { AuthenticatedRequest, Route } from '../types';
+import { getSubscription } from './billing';
 
 function updateAccount({ database, user, body }: AuthenticatedRequest<AccountUpdate>) {
   user.account = { ...user.account, ...body };
@@ -7,12 +8,14 @@ function updateAccount({ database, user, body }: AuthenticatedRequest<AccountUpd
   return user.account;
 }
 
-function exportAccount({ database, user }: AuthenticatedRequest<never>) {
+function exportAccount(request: AuthenticatedRequest<never>) {
+  const { database, user } = request;
   const { sources, entries } = user.ledger.records;
   return {
     exportedAt: new Date(database.clock.getTime()).toISOString(),
     account: user.account,
     language: 'en',
+    subscription: getSubscription(request),
     sources: [...sources.values()],
     entries: [...entries.values()],
   };

@@ -1,6 +1,7 @@
 import type { Route } from '../types';
 import { ACCOUNT_ROUTES } from './account';
 import { AUTH_ROUTES } from './auth';
+import { BILLING_ROUTES } from './billing';
 import { HEALTH_ROUTES } from './health';
 import { SCAN_ROUTES } from './scans';
 import { IMPORT_ROUTES } from './imports';
@@ -10,6 +11,7 @@ import { SYNC_ROUTES } from './sync';
 export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
   ...AUTH_ROUTES,
+  ...BILLING_ROUTES,
   ...HEALTH_ROUTES,
   ...SCAN_ROUTES,
   ...IMPORT_ROUTES,

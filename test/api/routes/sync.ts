@@ -1,5 +1,6 @@
 import type { PushRequest } from '../../../src/api/endpoints/sync';
 import { MAX_RECORDS_PER_REQUEST } from '../../../src/domain/limits';
+import { isReadOnly } from '../../../src/domain/subscription';
 import { getRecordIds } from '../../../src/sync/operations';
 import { createFieldError, HttpError, type AuthenticatedRequest, type Route } from '../types';
 
@@ -7,14 +8,17 @@ function pushOperations({ database, user, body }: AuthenticatedRequest<PushReque
   if (body.operations.flatMap(getRecordIds).length > MAX_RECORDS_PER_REQUEST) {
     throw createFieldError('operations', 'too_long');
   }
+  const serverTime = database.clock.getTime();
+  const expiryTimestamp = isReadOnly(user.subscription, serverTime)
+    ? Date.parse(user.subscription.expiresAt)
+    : Infinity;
   const code = 'subscription_required';
   const unpaidErrors = body.operations.flatMap(({ timestamp }, index) =>
-    timestamp >= (user.expiredAt ?? Infinity) ? { path: ['operations', index], code } : [],
+    timestamp >= expiryTimestamp ? { path: ['operations', index], code } : [],
   );
   if (unpaidErrors.length > 0) {
     throw new HttpError(402, code, unpaidErrors);
   }
-  const serverTime = database.clock.getTime();
   user.ledger.push(body.operations, serverTime);
   database.notifyDevices(user);
   return { revision: user.ledger.revision, serverTime };
