@@ -47,6 +47,7 @@ test.describe('an expired account', () => {
   test.beforeEach(async ({ page, today }) => {
     await openApp(page, await createAccountWithEntry(today, { type: 'expired' }));
     await expect(getNotice(page)).toBeVisible();
+    await expect(page.getByTestId('amount-card')).toBeVisible();
   });
 
   test('Acceptance 11: adding an entry shows Subscription, and viewing and export work', async ({
@@ -98,6 +99,7 @@ test('an entry queued offline before expiry reaches the server', async ({ page, 
   const account = await createAccountWithEntry(today, createTrial(3));
   await openApp(page, account);
   await expect(page.getByText('Your free trial ends in 3 days.')).toBeVisible();
+  await expect(page.getByTestId('amount-card')).toBeVisible();
   await page.context().setOffline(true);
   await addEntry(page, { gross: '777' });
   await account.sendBillingEvent({ type: 'expired' });
@@ -112,6 +114,7 @@ test('a trial that ends offline during an edit keeps the typed text', async ({ p
   await page.clock.install();
   await openApp(page, await createAccountWithEntry(today, createTrial(3)));
   await expect(page.getByText('Your free trial ends in 3 days.')).toBeVisible();
+  await expect(page.getByTestId('amount-card')).toBeVisible();
   await page.context().setOffline(true);
   await openEntryForm(page);
   await fillEntryForm(page, { gross: '777', note: 'ICU' });

@@ -1,5 +1,8 @@
+from uuid import UUID
+
 import pytest
 
+from provento.accounts.models import User
 from tests.support.api import PASSWORD, create_client, create_email, get_field_errors, sign_in
 
 

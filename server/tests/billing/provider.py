@@ -2,13 +2,11 @@
 
 import hmac
 import json
-import secrets
 import time
 from datetime import UTC, datetime, timedelta
 
 from tests.support.builders import create_id
-
-BILLING_SECRET = secrets.token_hex(32)
+from tests.support.infrastructure import BILLING_SECRET
 
 
 def format_relative_time(**offset):

@@ -40,6 +40,7 @@ class ApiProcess:
 def _create_environment(settings):
     values = settings.model_dump(exclude_none=True) | {
         "session_secret": settings.session_secret.get_secret_value(),
+        "billing_secret": settings.billing_secret.get_secret_value(),
         "cors_origins": json.dumps(settings.cors_origins),
     }
     return os.environ | {name.upper(): str(value) for name, value in values.items()}

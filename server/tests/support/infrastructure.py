@@ -15,6 +15,7 @@ from provento.settings import DatabaseSettings, Settings
 from tests.support.network import LOOPBACK_HOST
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+BILLING_SECRET = secrets.token_hex(32)
 
 
 def create_alembic_config(database_url):
@@ -47,6 +48,8 @@ def create_isolated_settings(database_url, **overrides):
         database_url=database_url,
         redis_namespace=f"provento-test-{uuid4().hex}",
         session_secret=secrets.token_hex(32),
+        billing_secret=BILLING_SECRET,
+        billing_checkout_url="https://pay.example.com/checkout",
         smtp_host=LOOPBACK_HOST,
         smtp_sender="Provento <provento@example.com>",
         smtp_username=None,
