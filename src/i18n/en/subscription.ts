@@ -35,7 +35,7 @@ export const subscription = {
     nothingToRestore: 'This account has no active subscription',
   },
   refund: {
-    offer: 'Changed your mind? You can ask for a full refund until {{date}}.',
+    offer: 'Changed your mind? You can ask for a full refund until {{time}} on {{date}}.',
     request: 'Request refund',
     confirmTitle: 'Request a refund?',
     confirmMessage:

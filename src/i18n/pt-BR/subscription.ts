@@ -37,7 +37,7 @@ export const subscription: typeof english = {
     nothingToRestore: 'Esta conta não tem assinatura ativa',
   },
   refund: {
-    offer: 'Mudou de ideia? Você pode pedir o reembolso integral até {{date}}.',
+    offer: 'Mudou de ideia? Você pode pedir o reembolso integral até {{date}}, às {{time}}.',
     request: 'Pedir reembolso',
     confirmTitle: 'Pedir o reembolso?',
     confirmMessage:

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -44,7 +45,12 @@ export function RefundCard({ subscription, now }: { subscription: Subscription; 
   }
   return (
     <Card>
-      <Text>{t('refund.offer', { date: formatLocalDate(refundDeadline) })}</Text>
+      <Text>
+        {t('refund.offer', {
+          date: formatLocalDate(refundDeadline),
+          time: format(refundDeadline, 'HH:mm'),
+        })}
+      </Text>
       {errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
       <Button
         isCompact
