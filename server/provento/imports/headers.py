@@ -25,7 +25,7 @@ ColumnField = Literal[
 
 class HeaderMatch(IntEnum):
     WEAK = 0
-    """The header names an amount after deductions, which is the gross only if no other is."""
+    """The header names a substitute for the field, such as a net amount or an invoice date."""
     PARTIAL = 1
     """The header starts with a field's name, or is a word that can also name other things."""
     EXACT = 2
@@ -61,7 +61,7 @@ _VOCABULARY: dict[ColumnField, tuple[str, str]] = {
     "dueDate": (
         f"(?:data )?(?:{_PAYMENT} )?(?:vencimento|venc|previst[oa]|previsao)(?: {_PAYMENT})?"
         "|(?:payment )?(?:due|expected)(?: date)?",
-        "prazo|vence|receber em|a receber em|deadline",
+        "prazo|vence|data (?:a|p|para) receber|receber em|a receber em|deadline",
     ),
     "status": (
         "pago|paga|recebido|recebida|recebi|quitado|situacao|status|paid|received",
@@ -92,12 +92,21 @@ _PATTERNS = {
 }
 # Prepositions and the currency, which `extract_words` leaves as "r": `Valor do plantão (R$)`.
 _FILLER_WORDS = re.compile(r" (?:d[aeo]|of|(?:em )?r|brl)\b")
-_ABBREVIATIONS = {"vl": "valor", "vlr": "valor", "dt": "data"}
+_ABBREVIATIONS = {
+    "vl": "valor",
+    "vlr": "valor",
+    "dt": "data",
+    "prev": "previsao",
+    "receb": "recebimento",
+}
 _UNIT_RATE = re.compile(
     r"(?:valor|preco|r|pay|price|amount|fee) (?:por |per |p )?(?:h|hr|hora|hour|unit|unitario)\b"
     r"|(?:hourly )?rate\b"
 )
-_NET_AMOUNT = re.compile(r"\b(?:liq|liquido|net|recebido|pago|received|paid)\b")
+_WEAK_QUALIFIERS: dict[ColumnField, re.Pattern[str]] = {
+    "date": re.compile(r"\b(?:nf|nfe|nfs|nota|emissao|invoice)\b"),
+    "gross": re.compile(r"\b(?:liq|liquido|net|recebido|pago|received|paid)\b"),
+}
 _DEDUCTION = re.compile(
     r"(?:valor |total )?(?:descontos?|impostos?|glosa|retido|ir|irrf|inss|iss|tax)\b"
 )
@@ -120,8 +129,9 @@ def match_header(header: str) -> dict[ColumnField, HeaderMatch]:
         for field, (_, partial_pattern) in _PATTERNS.items()
         if partial_pattern.match(words)
     }
-    if "gross" in matches and _NET_AMOUNT.search(words):
-        matches["gross"] = HeaderMatch.WEAK
+    for field, pattern in _WEAK_QUALIFIERS.items():
+        if field in matches and pattern.search(words):
+            matches[field] = HeaderMatch.WEAK
     return matches
 
 

@@ -1,7 +1,7 @@
 """Suggests which field each column holds, from its header and its cells."""
 
 from collections.abc import Callable
-from itertools import islice, product
+from itertools import islice
 
 from provento.imports.amounts import parse_amount, parse_percent
 from provento.imports.dates import is_written_date, split_date
@@ -100,9 +100,15 @@ def suggest_mapping(layout: Layout) -> ColumnMapping:
             mapping[start_index] = "date"
 
     if not has_required_fields(mapping):
-        for (field, check), index in product(_CONTENT_CHECKS.items(), range(column_count)):
-            if _measure_fit(samples[index], check) >= _MIN_FIT:
-                assign_field(index, field)
+        for field, check in _CONTENT_CHECKS.items():
+            indexes = [
+                index
+                for index, sample in enumerate(samples)
+                if mapping[index] is None and _measure_fit(sample, check) >= _MIN_FIT
+            ]
+            # Among several unnamed amounts, such as a column per hospital, the user chooses.
+            if indexes and (field != "gross" or len(indexes) == 1):
+                assign_field(indexes[0], field)
 
     for index, matches in enumerate(header_matches):
         is_candidate = mapping[index] is None and matches.get("gross") is HeaderMatch.PARTIAL
@@ -112,21 +118,21 @@ def suggest_mapping(layout: Layout) -> ColumnMapping:
 
 
 def _is_line_total(layout: Layout, mapping: ColumnMapping, total_index: int) -> bool:
-    """Return whether a column is the mapped gross, then a unit price, times a quantity column."""
+    """Return whether a column is the mapped gross times a quantity, or plus a bonus."""
     if "gross" not in mapping:
         return False
     price_index = mapping.index("gross")
-    rows = [
-        [parse_amount(cell) if _is_number(cell) else 0 for cell in table_row.row.cells]
-        for table_row in layout.rows[:_SAMPLE_SIZE]
-        if all(_is_number(table_row.row.get_cell(i)) for i in (price_index, total_index))
-    ]
-    # `parse_amount` scales the quantity by 100 too.
-    product_count = sum(
-        any(row[price_index] * quantity == row[total_index] * 100 > 0 for quantity in row)
-        for row in rows
-    )
-    return product_count > len(rows) * _MIN_FIT
+    results = []
+    for table_row in layout.rows[:_SAMPLE_SIZE]:
+        cells = table_row.row.cells
+        numbers = {i: parse_amount(cell) for i, cell in enumerate(cells) if _is_number(cell)}
+        price, total = numbers.pop(price_index, 0), numbers.pop(total_index, 0)
+        if price and total != price:
+            # `parse_amount` scales a quantity by 100 too.
+            results.append(
+                any(total in (price * n // 100, price + n) for n in numbers.values() if n)
+            )
+    return sum(results) > len(results) * _MIN_FIT
 
 
 def _rank_candidates(

@@ -40,6 +40,13 @@ def get_fields(preview):
         ("Data;R$/h;Valor do ISS", "05/01/2026;125;450", ["date", None, None]),
         ("Data;Qtd;Valor;Total", "05/01/2026;3;150;450", ["date", None, None, "gross"]),
         ("Data;Horas;Valor;Total", "05/01/2026;12;900;2700", ["date", None, "gross", None]),
+        ("Data;Valor;Adicional;Total", "05/01/2026;900;180;1080", ["date", None, None, "gross"]),
+        ("Data;Santa Clara;UPA", "05/01/2026;1200;900", ["date", None, None]),
+        (
+            "Data NF;Dia;Prev. pgto;Dt. receb.",
+            "31/01/2026;05/01/2026;10/02/2026;11/02/2026",
+            [None, "date", "dueDate", "receivedDate"],
+        ),
         ("Data;Início;Valor", "05/01/2026;07:00;900", ["date", None, "gross"]),
         ("Fecha;Centro;Importe", "05/01/2026;UPA;900", ["date", "source", "gross"]),
     ],
