@@ -37,8 +37,12 @@ class ReaderProcess:
         return await asyncio.shield(self._process_id)
 
     async def stop(self) -> None:
-        with suppress(BrokenProcessPool, ProcessLookupError):
-            os.kill(await self.wait_until_ready(), signal.SIGKILL)
+        with suppress(BrokenProcessPool):
+            process_id = await self.wait_until_ready()
+            # The id of a child that has died may belong to another process by now.
+            for child in multiprocessing.active_children():
+                if child.pid == process_id:
+                    child.kill()
         self._executor.shutdown(wait=False, cancel_futures=True)
 
     async def read_schedule(

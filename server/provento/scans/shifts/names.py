@@ -25,7 +25,7 @@ def match_names(user_name: str, written_names: Iterable[str]) -> set[str]:
     if not user:
         return set()
     texts = list(written_names)
-    names = {text: _separate_words(split_name(text), user) for text in texts}
+    names = {text: _separate_words(split_name(text), user) for text in set(texts)}
     counts = Counter(names[text] for text in texts)
     matches = {name for name in counts if _is_form_of(name, user) or _extends(name, user)}
     misreadings = {
