@@ -1,6 +1,7 @@
 """Entry point: `python -m provento.worker` reads uploaded schedules, one at a time."""
 
 import asyncio
+import signal
 from contextlib import suppress
 
 import structlog
@@ -33,6 +34,7 @@ def create_worker(resources: Resources, reader: ReaderProcess) -> Worker:
         max_tries=1,
         job_timeout=2 * SCAN_TIMEOUT,
         keep_result=0,
+        handle_signals=False,
         poll_delay=POLL_DELAY_SECONDS,
     )
 
@@ -43,18 +45,30 @@ async def run_worker(settings: Settings) -> None:
     reader.start()
     try:
         await reader.wait_until_ready()
-        worker = create_worker(resources, reader)
-        logger.info("worker_ready")
-        # arq answers SIGINT and SIGTERM by cancelling its main task.
-        with suppress(asyncio.CancelledError):
-            await _poll_queue(worker)
+        await _serve_until_signal(create_worker(resources, reader))
     finally:
         await reader.stop()
         await close_resources(resources)
 
 
+async def _serve_until_signal(worker: Worker) -> None:
+    """Polls until SIGINT or SIGTERM, then finishes the scan in progress."""
+    stop_requested = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
+    polling = asyncio.create_task(_poll_queue(worker))
+    polling.add_done_callback(lambda _: stop_requested.set())
+    logger.info("worker_ready")
+    await stop_requested.wait()
+    # redis-py sends through asyncio.wait_for, which on Python 3.11 can swallow a cancellation.
+    while polling.cancel():
+        await asyncio.wait([polling], timeout=POLL_DELAY_SECONDS)
+    await asyncio.gather(*worker.tasks.values(), return_exceptions=True)
+    with suppress(asyncio.CancelledError):
+        polling.result()
+
+
 async def _poll_queue(worker: Worker) -> None:
-    worker.main_task = asyncio.current_task()
     while True:
         try:
             await worker.main()
