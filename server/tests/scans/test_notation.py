@@ -134,3 +134,10 @@ def test_legend_may_define_a_code_by_a_word():
 
     assert legend.get_code_periods("b") == (Hours(19 * 60, 31 * 60),)
     assert legend.get_code_periods("d") == ()
+
+
+@pytest.mark.parametrize("separator", [" e ", " / ", ", ", " + "])
+def test_names_in_one_cell_are_separate(separator):
+    tokens = tokenize_text(f"A. Freitas{separator}G. Duarte")
+
+    assert [token.text for token in tokens] == ["A. Freitas", "G. Duarte"]

@@ -66,7 +66,7 @@ def has_title(name: Token) -> bool:
 
 
 _MASK = "\0"
-_CONNECTOR = rf"e [a-z]{{2}}|ou |com |(?:ate|as|das?|de|n[ao]|em) {_MASK}"
+_CONNECTOR = rf"e [a-z][a-z.]|ou |com |(?:ate|as|das?|de|n[ao]|em) {_MASK}"
 _NAME_WORD = rf"(?!{_CONNECTOR})[a-zç][a-zç'º]*+(?:-[a-zç]{{3,}})?\.?"
 
 # Each pattern sees only the text that the earlier ones left. None stands for the legend's codes.
