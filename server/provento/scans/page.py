@@ -67,7 +67,14 @@ class Rules:
 
     def find_cell_y(self, box: Box) -> Span:
         """Return the span between the horizontal rules around `box`; an open side is infinite."""
-        return _find_enclosure(self.horizontal, box.y.center, box.x.center)
+        # The tops of a word's own capitals can pass for a short rule.
+        max_stroke_length = box.x.length + box.y.length
+        rules = tuple(
+            rule
+            for rule in self.horizontal
+            if not (box.y.contains(rule.position) and rule.extent.length < max_stroke_length)
+        )
+        return _find_enclosure(rules, box.y.center, box.x.center)
 
 
 @dataclass(frozen=True)

@@ -9,12 +9,15 @@ from provento.scans.notation.hours import Hours, merge_hours
 
 def find_period_tokens(name: Token, day: Day, sheet: Sheet) -> list[Token]:
     """Look beside `name`, in its header, elsewhere in its day, and last in a title above."""
-    return (
+    periods = (
         _find_in_row(name, day)
         or day.headers.find_headers(name, *PERIOD_KINDS)
         or _find_in_day(name, day, sheet)
-        or find_title_periods(day, sheet)
     )
+    # Where other names have period headers, a lone period above is one of those, not a title.
+    if periods or any(day.headers.find_headers(token, *PERIOD_KINDS) for token in day.tokens):
+        return periods
+    return find_title_periods(day, sheet)
 
 
 def find_title_periods(day: Day, sheet: Sheet) -> list[Token]:
