@@ -4,6 +4,7 @@ import { addDays } from '../src/domain/dates';
 import type { Entry } from '../src/domain/types';
 import { buildEntry, buildPayout, buildReceipt, buildSource } from '../test/builders';
 import { expect, openApp, readSharedText, setPickerDate, test, type TestAccount } from './support';
+import { deleteEntryRemotely } from './support/remoteChanges';
 
 test.use({ now: '2026-08-15T12:00:00-03:00' });
 
@@ -65,6 +66,33 @@ test('a payment is recorded offline and one Undo reverses all of it', async ({ p
   await getButton(page, 'Undo').tap();
   await expect(page.getByRole('button', { name: /^Received/ })).toContainText('R$0.00');
   await expect(page.getByRole('button', { name: /^Pending/ })).toContainText('R$3,600.00');
+});
+
+test('a payment that includes an unrecorded shift keeps its tax', async ({ page, account }) => {
+  await openRecordPayment(page, account, buildShifts(12));
+  await getField(page, 'Amount that arrived').fill('14.640,60');
+  await getField(page, 'IRRF').fill('234');
+  await getField(page, 'Other tax').fill('725,40');
+  await expect(page.getByRole('switch', { name: /^Add R\$1,200\.00/ })).toBeChecked();
+  await getButton(page, 'Record').tap();
+
+  await getButton(page, 'Tax report').tap();
+  await expect(page.getByTestId('payer-card')).toContainText(
+    /Gross receivedR\$15,600\.00IRRFR\$234\.00.*NetR\$14,640\.60/,
+  );
+});
+
+test('deductions become a surplus only once the user accepts it', async ({ page, account }) => {
+  await openRecordPayment(page, account, buildShifts(1));
+  await getField(page, 'Amount that arrived').fill('1170');
+  await getField(page, 'INSS').fill('130');
+  await getButton(page, 'Record').tap();
+  await expect(page.getByText(/^Deductions plus the amount/)).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Add R$100.00 as occasional income' }).tap();
+  await expect(page.getByText(/^Deductions plus the amount/)).toBeHidden();
+  await getButton(page, 'Record').tap();
+  await expect(page.getByRole('button', { name: /^Received/ })).toContainText('R$1,300.00');
 });
 
 test('the amount follows the selection until it is typed', async ({ page, account }) => {
@@ -135,6 +163,35 @@ test("one installment's receipt is added, edited and reversed", async ({
 
   await getButton(page, /^Reverse the receipt/).tap();
   await expect(page.getByText('Nothing received yet')).toBeVisible();
+});
+
+test('an open receipt form says when another device deletes its entry', async ({
+  page,
+  account,
+  today,
+}) => {
+  const entry = buildEntry({ serviceDate: today });
+  await openFirstEntry(page, account, [entry]);
+  await page.getByTestId('installment-row').tap();
+  await getButton(page, 'Add receipt').tap();
+  await getField(page, 'Amount that arrived').fill('700');
+
+  await deleteEntryRemotely(account, entry.id);
+
+  await expect(page.getByText('No longer available').filter({ visible: true })).toBeVisible();
+});
+
+test('Mark received names the limit of receipts per installment', async ({
+  page,
+  account,
+  today,
+}) => {
+  const receipts = createRange(100).map(() =>
+    buildReceipt({ receivedAt: today, settledCents: 100 }),
+  );
+  await openFirstEntry(page, account, buildShifts(1, { serviceDate: today, receipts }));
+  await page.getByRole('button', { name: /^Mark received: installment/ }).tap();
+  await expect(page.getByText(/^An installment holds at most 100 receipts/)).toBeVisible();
 });
 
 test('Mark received offers the tax of the last payment', async ({ page, account, today }) => {

@@ -2,8 +2,8 @@ import { createRange } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { buildEntry, buildPayout, buildReceipt, buildSource } from '../../test/builders';
 import { createAccount, createDemoAccount, openApp, scene } from '../support';
-
-const LONG_NAME = 'Irmandade da Santa Casa de Misericórdia de São José do Rio Preto - UTI Neonatal';
+import { LONG_SOURCE_NAME } from '../support/extremeAccount';
+import { deleteEntryRemotely } from '../support/remoteChanges';
 
 const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
 const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -12,6 +12,7 @@ async function openLedger(page, entries, source = buildSource()) {
   const account = await createAccount();
   await account.seed({ sources: [source], entries });
   await openApp(page, account);
+  return account;
 }
 
 scene('record-payment', async ({ page, t, today, capture }) => {
@@ -60,10 +61,20 @@ scene('payments-extreme', async ({ page, t, today, capture }) => {
     dueDate: addDays(today, -370),
     grossCents: 999999999,
   });
-  await openLedger(page, [entry], buildSource({ name: LONG_NAME }));
+  await openLedger(page, [entry], buildSource({ name: LONG_SOURCE_NAME }));
   await tapButton(page, t('dashboard:actions.payment'));
   await capture('record');
   await tapButton(page, t('payments:late.title'));
+});
+
+scene('receipts-missing', async ({ page, t, today }) => {
+  const entry = buildEntry({ serviceDate: today, dueDate: today });
+  const account = await openLedger(page, [entry]);
+  await page.getByRole('tab', { name: t('common:tabs.entries') }).tap();
+  await page.getByText('Hospital Santa Clara').filter({ visible: true }).tap();
+  await page.getByTestId('installment-row').tap();
+  await deleteEntryRemotely(account, entry.id);
+  await page.getByText(t('payments:receipts.missingTitle')).filter({ visible: true }).waitFor();
 });
 
 scene('receipts', async ({ page, t, today, capture }) => {

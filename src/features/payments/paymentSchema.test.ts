@@ -12,7 +12,10 @@ const VALUES = {
 };
 
 function listErrors(overrides: Partial<PaymentValues>, isSurplusAllowed = true) {
-  return createPaymentSchema({ openCents: 120000, today: '2027-02-15', isSurplusAllowed }, 'en')
+  return createPaymentSchema(
+    { openCents: 120000, receiptCount: 0, today: '2027-02-15', isSurplusAllowed },
+    'en',
+  )
     .validate({ ...VALUES, ...overrides }, { abortEarly: false })
     .then(
       () => [],

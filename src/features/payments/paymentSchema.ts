@@ -3,18 +3,17 @@ import { DEDUCTION_FIELDS } from '../../domain/deductions';
 import type { Language } from '../../domain/language';
 import { MAX_GROSS_CENTS } from '../../domain/limits';
 import { formatAmount, formatMoney, parseMoney } from '../../domain/money';
-import { type Payment, type PaymentError, validatePayment } from '../../domain/payment';
-import type { CalendarDate } from '../../domain/types';
+import {
+  MAX_RECEIPT_COUNT,
+  type Payment,
+  type PaymentError,
+  type PaymentLimits,
+  validatePayment,
+} from '../../domain/payment';
 import { i18n } from '../../i18n';
 
 /** A payment with its amounts as typed. */
 export type PaymentValues = Record<keyof Payment, string>;
-
-export interface PaymentLimits {
-  openCents: number;
-  today: CalendarDate;
-  isSurplusAllowed: boolean;
-}
 
 export function toPaymentValues(payment: Payment, language: Language): PaymentValues {
   const formatDeduction = (cents: number) => (cents > 0 ? formatAmount(cents, language) : '');
@@ -40,19 +39,11 @@ export function toPayment(values: PaymentValues): Payment {
   };
 }
 
-type FormError = PaymentError | 'amountAboveOpen';
-
-function getErrorField(error: FormError, payment: Payment): keyof PaymentValues {
+function getErrorField(error: PaymentError, payment: Payment): keyof PaymentValues {
   if (error === 'deductionsTooLarge') {
     return [...DEDUCTION_FIELDS].sort((first, second) => payment[second] - payment[first])[0];
   }
   return error === 'dateInFuture' || error === 'dateOutOfRange' ? 'receivedAt' : 'arrivedCents';
-}
-
-function listErrors(payment: Payment, limits: PaymentLimits): FormError[] {
-  const errors = validatePayment(payment, limits.openCents, limits.today);
-  const isAboveOpen = !limits.isSurplusAllowed && payment.arrivedCents > limits.openCents;
-  return isAboveOpen ? ['amountAboveOpen', ...errors] : errors;
 }
 
 export function createPaymentSchema(
@@ -75,12 +66,13 @@ export function createPaymentSchema(
     writtenOffCents: amount,
   }).test('payment', (values, { createError }) => {
     const payment = toPayment(values);
-    const errors = listErrors(payment, limits).map(error =>
+    const errors = validatePayment(payment, limits).map(error =>
       createError({
         path: getErrorField(error, payment),
         message: i18n.t(`payments:errors.${error}`, {
           open: formatMoney(limits.openCents, language),
           limit: formatMoney(MAX_GROSS_CENTS, language),
+          receiptLimit: MAX_RECEIPT_COUNT,
         }),
       }),
     );

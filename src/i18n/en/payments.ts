@@ -24,6 +24,10 @@ export const payments = {
       'Tax withheld still counts as your income. A write-off comes out of your share. Whatever you leave unassigned stays owed.',
     assignRemainder: 'Put the remainder in {{label}}',
     stillOwed: 'Still owed',
+    surplus: 'Add {{amount}} as occasional income',
+    surplusHint: 'With any tax withheld, the payment is this much above the selected items.',
+    surplusTaxHint:
+      'More arrived than the selected items add up to. If tax was withheld, enter it here.',
     ownShare: 'Your share',
     negativeShare: 'Your share would be negative:\n{{amount}}',
     negativeShareMessage:
@@ -38,6 +42,8 @@ export const payments = {
     amountTooLarge: 'The limit is {{limit}} above the selected items.',
     amountAboveOpen: 'Only {{open}} is open on this installment.',
     deductionsTooLarge: 'Deductions plus the amount that arrived exceed the {{open}} owed.',
+    tooManyReceipts:
+      'An installment holds at most {{receiptLimit}} receipts. Edit one of them instead.',
     noItems: 'Select at least one item.',
     tooManyItems: 'Select at most {{limit}} items for one payment.',
   },
@@ -50,8 +56,6 @@ export const payments = {
     selection: '{{count}} of {{total}} selected',
     selectAll: 'Select all',
     selectNone: 'Clear',
-    surplus: 'Add {{amount}} as occasional income',
-    surplusHint: 'This much arrived above the selected items.',
     save: 'Record',
     saved: 'Payment recorded',
     emptyTitle: 'Nothing to receive',

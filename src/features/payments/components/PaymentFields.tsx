@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip';
@@ -5,12 +6,8 @@ import { DateField } from '../../../components/form/DateField';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import {
-  DEDUCTION_FIELDS,
-  type Deductions,
-  sumDeductions,
-  suggestWithholding,
-} from '../../../domain/deductions';
+import { DEDUCTION_FIELDS, type Deductions, suggestWithholding } from '../../../domain/deductions';
+import { applyWithholding } from '../../../domain/payment';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLedger } from '../../../store/ledgerStore';
 import type { PaymentForm } from '../hooks/usePaymentForm';
@@ -23,17 +20,20 @@ interface PaymentFieldsProps {
   paymentForm: PaymentForm;
 }
 
-/** The date and amount of a payment and, when less arrived than was owed, its deductions. */
+/** The date and amount of a payment and, when that differs from what was owed, its deductions. */
 export function PaymentFields({ sourceId, paymentForm }: PaymentFieldsProps) {
-  const { form, payment, openCents, settlements } = paymentForm;
+  const { form, payment, openCents, settlements, surplusOffer } = paymentForm;
   const { t } = useTranslation('payments');
   const { language } = useFormatters();
-  const withholding = suggestWithholding(useLedger(), sourceId, openCents);
+  const ledger = useLedger();
+  const withholding = useMemo(
+    () => suggestWithholding(ledger, sourceId, openCents),
+    [ledger, sourceId, openCents],
+  );
   const hasDeductions = DEDUCTION_FIELDS.some(field => form.watch(field) !== '');
 
-  function applyWithholding(deductions: Deductions) {
-    const arrivedCents = openCents - sumDeductions(deductions);
-    const values = toPaymentValues({ ...payment, ...deductions, arrivedCents }, language);
+  function fillTaxFields(deductions: Deductions) {
+    const values = toPaymentValues(applyWithholding(payment, openCents, deductions), language);
     for (const field of ['arrivedCents', ...DEDUCTION_FIELDS] as const) {
       form.setValue(field, values[field], { shouldDirty: true });
     }
@@ -62,11 +62,11 @@ export function PaymentFields({ sourceId, paymentForm }: PaymentFieldsProps) {
           <Chip
             icon="history"
             label={t('form.sameTax')}
-            onPress={() => applyWithholding(withholding)}
+            onPress={() => fillTaxFields(withholding)}
           />
         </ChipRow>
       )}
-      {hasDeductions || payment.arrivedCents < openCents ? (
+      {hasDeductions || surplusOffer || payment.arrivedCents < openCents ? (
         <DifferenceFields paymentForm={paymentForm} />
       ) : (
         <Text variant="caption" color="textSecondary">

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { showToast } from '../../../components/Toast';
 import { sumDeductions, suggestWithholding } from '../../../domain/deductions';
-import { createSettlementChange } from '../../../domain/payment';
+import { createSettlementChange, MAX_RECEIPT_COUNT } from '../../../domain/payment';
 import { createReceipt, getOpenCents } from '../../../domain/receipts';
 import { createMarkReceivedChange, findEarliestOpenInstallment } from '../../../domain/status';
 import type { Entry, Installment } from '../../../domain/types';
@@ -31,6 +32,11 @@ export function useMarkReceived(): MarkReceived {
     async (entry, installment = findEarliestOpenInstallment(entry)) => {
       const openCents = installment ? getOpenCents(installment) : 0;
       if (!installment || openCents === 0) {
+        return;
+      }
+      if (installment.receipts.length >= MAX_RECEIPT_COUNT) {
+        const message = t('errors.tooManyReceipts', { receiptLimit: MAX_RECEIPT_COUNT });
+        showToast({ message, isError: true });
         return;
       }
       const options = { message: t('markReceived.saved'), canUndo: true };

@@ -1,15 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { NO_DEDUCTIONS } from '../../../domain/deductions';
+import { NO_DEDUCTIONS, sumDeductions } from '../../../domain/deductions';
 import {
+  createSurplusReceipt,
+  getBalanceCents,
   type Payment,
   type PaymentItem,
   type Settlement,
   settleItems,
+  shouldRecordSurplus,
   validatePayment,
 } from '../../../domain/payment';
 import { sumOpenCents } from '../../../domain/openItems';
+import type { Receipt } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import {
@@ -27,6 +31,13 @@ interface PaymentFormOptions {
   isSurplusAllowed: boolean;
 }
 
+/** The amount above the items, which the user may record as an occasional entry. */
+interface SurplusOffer {
+  cents: number;
+  isAccepted: boolean;
+  setIsAccepted(isAccepted: boolean): void;
+}
+
 export interface PaymentForm {
   form: UseFormReturn<PaymentValues>;
   /** The current values, parsed. */
@@ -34,6 +45,9 @@ export interface PaymentForm {
   openCents: number;
   /** What saving would record. It is empty while the payment is invalid. */
   settlements: Settlement[];
+  surplusOffer: SurplusOffer | null;
+  /** The receipt of the occasional entry that saving would add. */
+  surplusReceipt: Receipt | null;
 }
 
 export function usePaymentForm(options: PaymentFormOptions): PaymentForm {
@@ -41,11 +55,14 @@ export function usePaymentForm(options: PaymentFormOptions): PaymentForm {
   const { language } = useFormatters();
   const today = useToday();
   const openCents = sumOpenCents(items);
+  const [surplusChoice, setSurplusChoice] = useState<boolean>();
+  const receiptCount = Math.max(0, ...items.map(item => item.installment.receipts.length));
+  const limits = { openCents, receiptCount, today, isSurplusAllowed, surplusChoice };
   const fullPayment = { ...NO_DEDUCTIONS, receivedAt: today, arrivedCents: openCents };
   const form = useForm<PaymentValues>({
     values: toPaymentValues(initialPayment ?? fullPayment, language),
     resetOptions: { keepDirtyValues: true, keepDirty: true, keepIsSubmitted: true },
-    resolver: yupResolver(createPaymentSchema({ openCents, today, isSurplusAllowed }, language)),
+    resolver: yupResolver(createPaymentSchema(limits, language)),
   });
   const payment = useWatch({ control: form.control, compute: toPayment });
 
@@ -55,8 +72,21 @@ export function usePaymentForm(options: PaymentFormOptions): PaymentForm {
     if (formState.isSubmitted) {
       void trigger();
     }
-  }, [formState.isSubmitted, trigger, payment, openCents]);
+  }, [formState.isSubmitted, trigger, payment, openCents, receiptCount, surplusChoice]);
 
-  const isValid = validatePayment(payment, openCents, today).length === 0;
-  return { form, payment, openCents, settlements: isValid ? settleItems(items, payment) : [] };
+  const isValid = validatePayment(payment, limits).length === 0;
+  const surplusCents = -getBalanceCents(payment, openCents);
+  const hasSurplus =
+    isSurplusAllowed && items.length > 0 && surplusCents > 0 && sumDeductions(payment) <= openCents;
+  const isAccepted = hasSurplus && shouldRecordSurplus(payment, limits);
+  return {
+    form,
+    payment,
+    openCents,
+    settlements: isValid ? settleItems(items, payment) : [],
+    surplusOffer: hasSurplus
+      ? { cents: surplusCents, isAccepted, setIsAccepted: setSurplusChoice }
+      : null,
+    surplusReceipt: isValid && isAccepted ? createSurplusReceipt(payment, openCents) : null,
+  };
 }

@@ -1,14 +1,12 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ListCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { LedgerGate } from '../../../components/LedgerGate';
 import { Screen } from '../../../components/Screen';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { showToast } from '../../../components/Toast';
 import {
   createSettlementChange,
@@ -17,7 +15,6 @@ import {
 } from '../../../domain/payment';
 import type { Source } from '../../../domain/types';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes';
 import { useLedgerStore } from '../../../store/ledgerStore';
@@ -30,7 +27,6 @@ import { usePaymentForm } from '../hooks/usePaymentForm';
 
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const { t } = useTranslation(['payments', 'common']);
-  const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
   const isLedgerReady = useLedgerStore(state => state.status === 'ready');
@@ -38,16 +34,13 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const selection = useItemSelection(route.params?.sourceId);
   const { groups, group, selectedItems } = selection;
   const paymentForm = usePaymentForm({ items: selectedItems, isSurplusAllowed: true });
-  const { form, payment, openCents, settlements } = paymentForm;
+  const { form, settlements, surplusReceipt } = paymentForm;
   const allowLeaving = useDiscardGuard(form.formState.isDirty || selection.isEdited);
-  const [shouldRecordSurplus, setShouldRecordSurplus] = useState(true);
-  const surplusCents = settlements.length > 0 ? Math.max(0, payment.arrivedCents - openCents) : 0;
-  const recordedSurplusCents = shouldRecordSurplus ? surplusCents : 0;
 
   async function savePayment(source: Source) {
     const changes = [createSettlementChange(settlements)];
-    if (recordedSurplusCents > 0) {
-      changes.push(createSurplusChange(source, payment.receivedAt, recordedSurplusCents));
+    if (surplusReceipt) {
+      changes.push(createSurplusChange(source, surplusReceipt));
     }
     if (await saveChanges(changes, { message: t('record.saved'), canUndo: true, isAtomic: true })) {
       allowLeaving();
@@ -89,7 +82,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
         group && (
           <PaymentFooter
             settlements={settlements}
-            surplusCents={recordedSurplusCents}
+            surplusCents={surplusReceipt?.settledCents}
             saveLabel={t('record.save')}
             onSave={() => submitPayment(group.source)}
           />
@@ -115,16 +108,6 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
         {group && (
           <>
             <PaymentFields sourceId={group.source.id} paymentForm={paymentForm} />
-            {surplusCents > 0 && (
-              <ListCard>
-                <SwitchRow
-                  title={t('record.surplus', { amount: formatMoney(surplusCents) })}
-                  subtitle={t('record.surplusHint')}
-                  value={shouldRecordSurplus}
-                  onChange={setShouldRecordSurplus}
-                />
-              </ListCard>
-            )}
             <ItemChecklist
               items={group.items}
               selectedItems={selectedItems}

@@ -16,10 +16,10 @@ import { OwnShareRows } from './FigureRows';
 interface SourceCardProps {
   title: string;
   sourceColor?: SourceColor;
-  year: YearFigures;
+  yearFigures: YearFigures;
 }
 
-function SourceCard({ title, sourceColor, year }: SourceCardProps) {
+function SourceCard({ title, sourceColor, yearFigures }: SourceCardProps) {
   const styles = useStyles();
   const { t } = useTranslation('taxReport');
   const { formatMonth } = useFormatters();
@@ -28,7 +28,7 @@ function SourceCard({ title, sourceColor, year }: SourceCardProps) {
   return (
     <Card testID="source-card">
       <CardTitle title={title} sourceColor={sourceColor} />
-      <OwnShareRows figures={year.total} />
+      <OwnShareRows figures={yearFigures.total} />
       <Button
         isCompact
         variant="outline"
@@ -38,7 +38,7 @@ function SourceCard({ title, sourceColor, year }: SourceCardProps) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded &&
-        listActiveMonths(year).map(({ month, figures }) => (
+        listActiveMonths(yearFigures).map(({ month, figures }) => (
           <View key={month} style={styles.month}>
             <Text role="heading" variant="heading">
               {formatMonth(month, 'name')}
@@ -54,9 +54,14 @@ export function SourcesSection({ report: { sources, allSources } }: { report: Ta
   const { t } = useTranslation('taxReport');
   return (
     <>
-      {sources.length !== 1 && <SourceCard title={t('sources.all')} year={allSources} />}
-      {sources.map(({ source, ...year }) => (
-        <SourceCard key={source.id} title={source.name} sourceColor={source.color} year={year} />
+      {sources.length !== 1 && <SourceCard title={t('sources.all')} yearFigures={allSources} />}
+      {sources.map(({ source, ...yearFigures }) => (
+        <SourceCard
+          key={source.id}
+          title={source.name}
+          sourceColor={source.color}
+          yearFigures={yearFigures}
+        />
       ))}
       <Banner tone="neutral" icon="information-outline" message={t('sources.note')} />
     </>

@@ -2,7 +2,7 @@ import type { Language } from '../../../domain/language';
 import { formatTaxId } from '../../../domain/taxId';
 import type { PayerGroup, TaxReport } from '../../../domain/taxReport';
 import type { CalendarDate } from '../../../domain/types';
-import { type Figures, type YearFigures } from '../../../domain/yearFigures';
+import type { Figures, YearFigures } from '../../../domain/yearFigures';
 import { i18n } from '../../../i18n';
 import { createFormatters, type Formatters } from '../../../i18n/formatters';
 import { describeDeadline } from '../../sources/describeDeadline';
@@ -36,17 +36,17 @@ function createRow(
 /** Returns a row per month that has an amount in `fields`, then the total. */
 function createMonthRows(
   label: string,
-  year: YearFigures,
+  { months, total }: YearFigures,
   fields: readonly (keyof Figures)[],
   { formatMonth }: Formatters,
 ): TableRow[] {
   return [
-    ...year.months
+    ...months
       .filter(({ figures }) => fields.some(field => figures[field] !== 0))
       .map(({ month, figures }) =>
         createRow('data', [label, formatMonth(month, 'name')], figures, fields),
       ),
-    createRow('total', [label, t('total')], year.total, fields),
+    createRow('total', [label, t('total')], total, fields),
   ];
 }
 

@@ -94,6 +94,12 @@ describe('PDF', () => {
     expect(texts.join('')).toContain(name);
   });
 
+  it("repeats a category's heading where its payers continue on the next page", async () => {
+    const names = createRange(30).map(index => `Hospital ${index}`);
+    const [, secondPage] = await readPdfTexts(await renderPdf(createDocumentForNames(...names)));
+    expect(secondPage[secondPage.indexOf('Líquido') + 1]).toBe('Sem categoria');
+  });
+
   it('repeats the table header and numbers every page', async () => {
     const names = createRange(30).map(index => `Hospital ${index}`);
     const pages = await readPdfTexts(await renderPdf(createDocumentForNames(...names)));

@@ -81,10 +81,17 @@ function addTable(writer: PdfWriter, table: Table, styles: Styles, language: Lan
 
   // A page neither ends with a title or heading nor starts with a total.
   let pendingRows = [title, measureParagraph(table.note, styles.note), header];
+  let headingRows: MeasuredRow[] = [];
   for (const [index, { kind, cells }] of table.rows.entries()) {
-    pendingRows.push(measureCells(cells, styles[kind]));
-    if (kind !== 'heading' && table.rows[index + 1]?.kind !== 'total') {
-      writer.addRows(pendingRows, pendingRows.includes(header) ? [] : [title, header]);
+    const row = measureCells(cells, styles[kind]);
+    pendingRows.push(row);
+    if (kind === 'heading') {
+      headingRows = [row];
+    } else if (table.rows[index + 1]?.kind !== 'total') {
+      const repeatedRows = [title, header, ...headingRows].filter(
+        other => !pendingRows.includes(other),
+      );
+      writer.addRows(pendingRows, repeatedRows);
       pendingRows = [];
     }
   }
