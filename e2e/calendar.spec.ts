@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
+import { updateAccount } from '../src/api/endpoints/account';
 import { buildEntry, buildSource } from '../test/builders';
 import {
   expect,
@@ -10,6 +11,7 @@ import {
   test,
   type TestAccount,
 } from './support';
+import { MESSAGE_SCHEDULE, scanFile, SCHEDULE_TIME } from './support/schedules';
 
 test.use({ now: '2027-01-11T09:00:00-03:00' });
 
@@ -107,4 +109,27 @@ test('the .ics export holds the upcoming shifts, with an overnight one ending th
     .map(({ summary, startDate, endDate }) => [summary, String(startDate), String(endDate)]);
   expect(file.name).toBe('shifts.ics');
   expect(events).toEqual([['Shift · São Luís; UTI', '2027-01-31T19:00:00', '2027-02-01T07:00:00']]);
+});
+
+test.describe('after a scan is saved', () => {
+  test.use({ now: SCHEDULE_TIME });
+
+  test('it opens on the first shift, and a day picked later survives a tab change', async ({
+    page,
+    account,
+    t,
+  }) => {
+    await updateAccount(account.api, { displayName: MESSAGE_SCHEDULE.name, cpf: null });
+    await account.seed({ sources: [buildSource({ name: 'Hosp. São Telmo' })], entries: [] });
+    await openCalendar(page, account);
+    await page.getByRole('button', { name: 'Scan schedule' }).last().tap();
+    await scanFile(page, MESSAGE_SCHEDULE.file, t);
+    await page.getByRole('button', { name: 'Save all' }).tap();
+    await expect(page.getByRole('heading', { name: 'Saturday, September 4' })).toBeVisible();
+
+    await getDay(page, 'September 10').tap();
+    await page.getByRole('tab', { name: 'Settings' }).tap();
+    await page.getByRole('tab', { name: 'Calendar' }).tap();
+    await expect(page.getByRole('heading', { name: 'Friday, September 10' })).toBeVisible();
+  });
 });

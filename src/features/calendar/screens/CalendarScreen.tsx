@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import type { RouteProp } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -10,7 +11,7 @@ import { addMonthsToMonth, getMonth } from '../../../domain/dates';
 import type { CalendarDate, Month } from '../../../domain/types';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useToday } from '../../../hooks/useToday';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation, type TabParamList } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useLedger, useLedgerStore } from '../../../store/ledgerStore';
 import { spacing } from '../../../theme';
@@ -19,7 +20,7 @@ import { DayEntries } from '../components/DayEntries';
 import { MonthGrid } from '../components/MonthGrid';
 import { MonthHeading } from '../components/MonthHeading';
 
-export function CalendarScreen() {
+export function CalendarScreen({ route }: { route: RouteProp<TabParamList, 'Calendar'> }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const navigation = useAppNavigation();
@@ -27,10 +28,17 @@ export function CalendarScreen() {
   const ledger = useLedger();
   const isLedgerReady = useLedgerStore(state => state.status === 'ready');
   const today = useToday();
-  const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
+  const [pickedDate, setPickedDate] = useState(route.params?.date);
   const selectedDate = pickedDate ?? today;
   const month = getMonth(selectedDate);
   const summary = useMemo(() => summarizeCalendarMonth(ledger, month), [ledger, month]);
+
+  // The tab stays mounted. Each navigation to it has new `params`, even with the same date.
+  useEffect(() => {
+    if (route.params?.date) {
+      setPickedDate(route.params.date);
+    }
+  }, [route.params]);
 
   function showMonth(nextMonth: Month) {
     setPickedDate(getInitialDate(ledger, nextMonth, today));
