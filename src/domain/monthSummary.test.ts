@@ -5,7 +5,7 @@ import { sumBy } from './collections';
 import { addDays } from './dates';
 import { listDueItems } from './dueItems';
 import { createLedger } from './ledger';
-import { getDefaultMonth, summarizeMonth } from './monthSummary';
+import { getDefaultMonth, summarizeMonth, summarizeOutstanding } from './monthSummary';
 
 const TODAY = '2027-02-15';
 
@@ -70,7 +70,8 @@ test('the upcoming items are the next five from today', () => {
     '2028-01-01',
     '2028-01-02',
   ];
-  const { upcomingItems } = summarize(dates.map(dueDate => buildEntry({ dueDate })).reverse());
+  const entries = dates.map(dueDate => buildEntry({ dueDate })).reverse();
+  const { upcomingItems } = summarizeOutstanding(createLedger([], entries), TODAY);
   expect(upcomingItems.map(item => item.installment.dueDate)).toEqual(dates.slice(1, 6));
 });
 

@@ -26,6 +26,10 @@ export interface MonthSummary {
   earlierOverdueCents: number;
   /** What reached the account, by receipt date: net of tax and write-offs, payouts included. */
   arrivedCents: number;
+}
+
+/** The dashboard's figures that do not depend on the selected month. */
+export interface OutstandingSummary {
   /** Unpaid payouts of any month. */
   owedToColleaguesCents: number;
   /** The next open installments from today, of any month. */
@@ -70,6 +74,11 @@ export function summarizeMonth(ledger: Ledger, month: Month, today: CalendarDate
     ...getDueTotals(ledger, month, today),
     earlierOverdueCents: sumBy(earlierItems, item => item.cents),
     arrivedCents: getArrivedCents(ledger, month),
+  };
+}
+
+export function summarizeOutstanding(ledger: Ledger, today: CalendarDate): OutstandingSummary {
+  return {
     owedToColleaguesCents: getOwedToColleaguesCents(ledger),
     upcomingItems: listUpcomingItems(ledger, today, UPCOMING_ITEM_COUNT),
   };

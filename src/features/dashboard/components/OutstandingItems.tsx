@@ -5,8 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Money } from '../../../components/Money';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { getMonth } from '../../../domain/dates';
-import { summarizeMonth } from '../../../domain/monthSummary';
+import { summarizeOutstanding } from '../../../domain/monthSummary';
 import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useLedger } from '../../../store/ledgerStore';
@@ -17,11 +16,8 @@ export function OutstandingItems() {
   const { t } = useTranslation('dashboard');
   const navigation = useAppNavigation();
   const today = useToday();
-  const { owedToColleaguesCents, upcomingItems } = summarizeMonth(
-    useLedger(),
-    getMonth(today),
-    today,
-  );
+  const ledger = useLedger();
+  const { owedToColleaguesCents, upcomingItems } = summarizeOutstanding(ledger, today);
   return (
     <>
       <ListCard>
