@@ -9,9 +9,10 @@ import type { Formatters } from '../../i18n/formatters';
 import { useServices } from '../../services/ServicesContext';
 import type { ScheduledNotification } from '../../services/types';
 import { useLedgerStore } from '../../store/ledgerStore';
+import { useSessionStore } from '../../store/sessionStore';
 import { useReminderSettings } from './hooks/useReminderSettings';
 
-/** Joins a save and the sync that follows it into one rescheduling. */
+/** Coalesces a save and the sync that follows it into one rescheduling. */
 const DEBOUNCE_MS = 500;
 
 function createNotification(
@@ -41,7 +42,7 @@ export function ReminderScheduler() {
   const { notifications, clock, crashReporter } = useServices();
   const { ledger, status } = useLedgerStore();
   const [settings] = useReminderSettings();
-  // A new day frees room under the limit for later reminders.
+  // Rescheduling each day replaces delivered reminders with those beyond MAX_REMINDER_COUNT.
   const today = useToday();
 
   useEffect(() => {
@@ -56,6 +57,17 @@ export function ReminderScheduler() {
     }, DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [ledger, status, settings, today, t, formatters, notifications, clock, crashReporter]);
+
+  // The timer above can fire while sign-out wipes the device, after its own cancellation.
+  // Android also unmounts the app when its activity closes, and those reminders must stay.
+  useEffect(
+    () => () => {
+      if (useSessionStore.getState().status === 'signedOut') {
+        notifications.cancelAll().catch(crashReporter.reportError);
+      }
+    },
+    [notifications, crashReporter],
+  );
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { ListCard } from '../../../components/Card';
@@ -21,9 +21,19 @@ const DEFAULT_LEAD_MINUTES = 120;
 export function RemindersScreen() {
   const { t } = useTranslation(['reminders', 'common']);
   const { formatDuration } = useFormatters();
-  const { notifications, filePicker } = useServices();
+  const { notifications, filePicker, crashReporter } = useServices();
   const [settings, setSettings] = useReminderSettings();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const isAnyEnabled = settings.isOverdueEnabled || settings.shiftLeadMinutes !== null;
+
+  // The user can revoke the permission in the system settings after opting in.
+  useEffect(() => {
+    if (isAnyEnabled) {
+      notifications
+        .requestPermission()
+        .then(isAllowed => setIsPermissionDenied(!isAllowed), crashReporter.reportError);
+    }
+  }, [isAnyEnabled, notifications, crashReporter]);
 
   function saveSettings(change: Partial<ReminderSettings>) {
     setSettings({ ...settings, ...change }).catch(() =>
