@@ -1,4 +1,4 @@
-import { createAccount, createDemoAccount, openApp, scene } from '../support';
+import { createAccount, createDemoAccount, getApiUrl, openApp, scene } from '../support';
 import { createExtremeAccount } from '../support/extremeAccount';
 
 scene('dashboard', async ({ page, t, today, capture }) => {
@@ -27,4 +27,29 @@ scene('dashboard-extreme', async ({ page, t, today, capture }) => {
   await capture('bottom');
   await page.getByRole('button', { name: t('common:nextMonth') }).tap();
   await page.getByText(t('dashboard:chart.empty')).waitFor();
+});
+
+scene('dashboard-loading', async ({ page, t, capture }) => {
+  // A route that is never fulfilled keeps the first sync pending.
+  await page.route(`${getApiUrl()}/sync/pull*`, () => {});
+  await openApp(page, await createAccount());
+  await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
+  await capture('calendar');
+  await page.getByRole('tab', { name: t('common:tabs.settings') }).tap();
+  await page.getByRole('button', { name: t('settings:sources') }).tap();
+  await capture('sources');
+  await page.getByRole('button', { name: t('common:back'), exact: true }).tap();
+  await page.getByRole('button', { name: t('settings:colleagues') }).tap();
+  await capture('colleagues');
+  await page.getByRole('button', { name: t('common:back'), exact: true }).tap();
+  await page.getByRole('tab', { name: t('common:tabs.dashboard') }).tap();
+});
+
+scene('dashboard-offline', async ({ page, t, today, capture }) => {
+  await openApp(page, await createDemoAccount(today));
+  await page.getByTestId('source-chart').waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
+  await capture('calendar');
+  await page.getByRole('tab', { name: t('common:tabs.dashboard') }).tap();
 });

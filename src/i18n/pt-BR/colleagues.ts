@@ -3,8 +3,8 @@ import type { colleagues as english } from '../en/colleagues';
 export const colleagues: typeof english = {
   title: 'Colegas',
   owed: 'A repassar a colegas',
-  colleagueCount_one: '{{count}} colega, todos os meses',
-  colleagueCount_other: '{{count}} colegas, todos os meses',
+  colleagueCount_one: '{{count}} colega, de qualquer mês',
+  colleagueCount_other: '{{count}} colegas, de qualquer mês',
   awaitingPayer: 'Aguardando a fonte',
   payerStatuses: {
     paid: 'Fonte já pagou',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/Card';
 import { Header } from '../../../components/Header';
@@ -25,7 +26,17 @@ export function SettingsScreen() {
           aria-label={`${t('editProfile')}: ${displayName}`}
           leading={<Avatar name={displayName} size={52} />}
           title={displayName}
-          subtitle={account?.email}
+          detail={
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.email}
+            >
+              {account?.email}
+            </Text>
+          }
           hasChevron
           onPress={() => navigation.navigate('Profile')}
         />
@@ -60,3 +71,5 @@ export function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ email: { maxWidth: '100%' } });

@@ -37,6 +37,7 @@ export function PaymentFields() {
           control={control}
           name="defaultValue"
           label={t('form.shiftValue')}
+          placeholder={t('common:optional')}
           hint={t('form.shiftValueHint', { hours: durationHours })}
         />
       </Row>
@@ -49,12 +50,14 @@ export function PaymentFields() {
             control={control}
             name="nightValue"
             label={t('form.nightValue')}
+            placeholder={t('common:optional')}
             hint={t('form.nightValueHint')}
           />
           <MoneyField
             control={control}
             name="weekendValue"
             label={t('form.weekendValue')}
+            placeholder={t('common:optional')}
             hint={t('form.weekendValueHint')}
           />
         </Row>
