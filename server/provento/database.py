@@ -1,9 +1,11 @@
 """The declarative base, shared column helpers and the engine."""
 
 from datetime import datetime
-from typing import Annotated, Any, ClassVar, get_args
+from typing import Annotated, Any, ClassVar, TypeVar, get_args
 from uuid import UUID
 
+from psycopg import AsyncConnection, OperationalError
+from psycopg.abc import PQGen
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, BigInteger, DateTime, Enum, ForeignKey, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -12,8 +14,13 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from provento.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
+PING_TIMEOUT_SECONDS = 2
 POOL_TIMEOUT_SECONDS = 5
-TCP_TIMEOUT_MILLISECONDS = 5000
+STATEMENT_TIMEOUT_SECONDS = 10
+# Above the statement timeout, so that a responsive server cancels a slow statement itself.
+RESPONSE_TIMEOUT_SECONDS = STATEMENT_TIMEOUT_SECONDS + 1
+
+Result = TypeVar("Result")
 
 # Clients choose record ids, so the owner is part of every primary and foreign key: the same id
 # under two users names two unrelated rows.
@@ -47,6 +54,28 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+class TimeLimitedConnection(AsyncConnection[Any]):
+    """Fails when PostgreSQL keeps the socket open but stops responding.
+
+    libpq has no read timeout, and cancelling a psycopg call waits for the server too.
+    """
+
+    async def wait(
+        self,
+        gen: PQGen[Result],
+        interval: float = 0.1,
+        timeout: float | None = None,  # noqa: ASYNC109 (psycopg's signature)
+    ) -> Result:
+        # The pool's pre-ping is the only statement that runs in autocommit mode.
+        default_timeout = PING_TIMEOUT_SECONDS if self.autocommit else RESPONSE_TIMEOUT_SECONDS
+        try:
+            return await super().wait(gen, interval, timeout or default_timeout)
+        except OperationalError:
+            # SQLAlchemy discards the pool's connections once it finds one closed.
+            await self.close()
+            raise
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(settings.database_url),
@@ -58,9 +87,12 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         json_serializer=to_json,
         json_deserializer=from_json,
         connect_args={
+            "async_creator_fn": TimeLimitedConnection.connect,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
             # A stalled request must not hold a user's row lock, or wait for one, indefinitely.
-            "options": "-c statement_timeout=10s -c idle_in_transaction_session_timeout=60s",
+            "options": (
+                f"-c statement_timeout={STATEMENT_TIMEOUT_SECONDS}s "
+                "-c idle_in_transaction_session_timeout=60s"
+            ),
         },
     )

@@ -1,9 +1,10 @@
-"""Each service sits behind a proxy that the test disconnects."""
+"""Each service sits behind a proxy that the test disconnects or suspends."""
 
 import asyncio
 
 import pytest
-from sqlalchemy import make_url
+from sqlalchemy import make_url, select
+from sqlalchemy.exc import OperationalError
 
 from tests.support.api import (
     create_email,
@@ -17,6 +18,7 @@ from tests.support.api import (
 from tests.support.builders import build_source
 from tests.support.network import LOOPBACK_HOST, TcpProxy
 
+MAX_OUTAGE_SECONDS = 60
 SERVICE_UNAVAILABLE = (503, "service_unavailable")
 
 
@@ -55,8 +57,21 @@ async def app(settings, proxied_services):
         yield app
 
 
-async def test_requests_fail_clearly_without_postgresql_and_then_recover(client, proxied_services):
-    proxied_services["postgresql"].start_outage()
+@pytest.fixture(params=[TcpProxy.start_outage, TcpProxy.suspend_forwarding])
+def start_outage(request, proxied_services):
+    def start_service_outage(service_name):
+        proxy = proxied_services[service_name]
+        request.param(proxy)
+        # A request without a timeout then fails its assertion instead of blocking the run.
+        asyncio.get_running_loop().call_later(MAX_OUTAGE_SECONDS, proxy.end_outage)
+
+    return start_service_outage
+
+
+async def test_requests_fail_clearly_without_postgresql_and_then_recover(
+    client, proxied_services, start_outage
+):
+    start_outage("postgresql")
     assert get_error(await client.get("/sync/pull")) == SERVICE_UNAVAILABLE
     assert get_error(await client.get("/ready")) == SERVICE_UNAVAILABLE
     assert (await client.get("/health")).status_code == 200
@@ -66,9 +81,21 @@ async def test_requests_fail_clearly_without_postgresql_and_then_recover(client,
     assert (await client.get("/ready")).json() == {"status": "ok"}
 
 
-async def test_sync_works_without_redis_and_smtp(client, proxied_services):
-    proxied_services["redis"].start_outage()
-    proxied_services["smtp"].start_outage()
+async def test_a_transaction_fails_when_postgresql_stops_responding(
+    database, proxied_services, monkeypatch
+):
+    await database.execute(select(1))
+    monkeypatch.setattr("provento.database.RESPONSE_TIMEOUT_SECONDS", 0.1)
+
+    proxied_services["postgresql"].suspend_forwarding()
+
+    with pytest.raises(OperationalError):
+        await database.execute(select(1))
+
+
+async def test_sync_works_without_redis_and_smtp(client, start_outage):
+    start_outage("redis")
+    start_outage("smtp")
 
     await save_records(client, build_source())
 
@@ -77,11 +104,11 @@ async def test_sync_works_without_redis_and_smtp(client, proxied_services):
 
 
 async def test_sign_in_fails_clearly_without_redis_and_then_recovers(
-    anonymous_client, account, proxied_services
+    anonymous_client, account, proxied_services, start_outage
 ):
     await sign_in(anonymous_client, account.email)
 
-    proxied_services["redis"].start_outage()
+    start_outage("redis")
     assert get_error(await sign_in(anonymous_client, account.email)) == SERVICE_UNAVAILABLE
 
     proxied_services["redis"].end_outage()
@@ -100,9 +127,9 @@ async def test_devices_are_told_to_pull_when_redis_returns(account, resources, p
 
 
 async def test_password_reset_fails_alike_for_any_address_without_smtp_and_then_recovers(
-    anonymous_client, account, smtp_sink, proxied_services
+    anonymous_client, account, smtp_sink, proxied_services, start_outage
 ):
-    proxied_services["smtp"].start_outage()
+    start_outage("smtp")
     for email in (account.email, create_email()):
         response = await request_password_reset(anonymous_client, email)
         assert get_error(response) == SERVICE_UNAVAILABLE

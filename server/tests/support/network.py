@@ -43,7 +43,9 @@ class TcpProxy:
 
     def __init__(self, target_host, target_port):
         self.port = 0
-        self.is_available = True
+        self._is_accepting = True
+        self._forwarding_event = asyncio.Event()
+        self._forwarding_event.set()
         self._target = (target_host, target_port)
         self._writers = set()
 
@@ -54,29 +56,37 @@ class TcpProxy:
 
     async def __aexit__(self, *_exception):
         self.start_outage()
+        self._forwarding_event.set()
         self._server.close()
 
     def start_outage(self):
-        self.is_available = False
+        """Acts as a stopped service: open and new connections are closed."""
+        self._is_accepting = False
         while self._writers:
             self._writers.pop().close()
 
+    def suspend_forwarding(self):
+        """Acts as an unresponsive service: connections stay open and receive nothing."""
+        self._forwarding_event.clear()
+
     def end_outage(self):
-        self.is_available = True
+        self._is_accepting = True
+        self._forwarding_event.set()
 
     async def _forward_connection(self, client_reader, client_writer):
-        if not self.is_available:
+        if not self._is_accepting:
             client_writer.close()
             return
         target_reader, target_writer = await asyncio.open_connection(*self._target)
         self._writers |= {client_writer, target_writer}
         await asyncio.gather(
-            _copy_stream(client_reader, target_writer), _copy_stream(target_reader, client_writer)
+            self._copy_stream(client_reader, target_writer),
+            self._copy_stream(target_reader, client_writer),
         )
 
-
-async def _copy_stream(reader, writer):
-    with suppress(ConnectionError):
-        while data := await reader.read(65536):
-            writer.write(data)
-    writer.close()
+    async def _copy_stream(self, reader, writer):
+        with suppress(ConnectionError):
+            while data := await reader.read(65536):
+                await self._forwarding_event.wait()
+                writer.write(data)
+        writer.close()
