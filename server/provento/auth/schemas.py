@@ -1,6 +1,13 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import (
+    EmailStr,
+    StringConstraints,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
+from pydantic_core import PydanticCustomError
 
 from provento.accounts.schemas import Account
 from provento.schemas import Language, Schema, StorableText
@@ -8,7 +15,17 @@ from provento.schemas import Language, Schema, StorableText
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 
-Email = Annotated[EmailStr, AfterValidator(str.lower), StorableText]
+
+def _normalize_email(value: object, validate: ValidatorFunctionWrapHandler) -> str:
+    """Replaces Pydantic's generic `value_error` with a code that the app can translate."""
+    try:
+        email: str = validate(value)
+    except ValidationError as error:
+        raise PydanticCustomError("invalid_email", "Expected an e-mail address") from error
+    return email.lower()
+
+
+Email = Annotated[EmailStr, WrapValidator(_normalize_email), StorableText]
 Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH), StorableText]
 NewPassword = Annotated[
     str,

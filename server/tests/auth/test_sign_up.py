@@ -43,7 +43,8 @@ async def test_refuses_a_registered_address(anonymous_client, account):
 @pytest.mark.parametrize(
     ("field", "value", "code"),
     [
-        ("email", "not an address", "value_error"),
+        ("email", "not an address", "invalid_email"),
+        ("email", "helena@gmail", "invalid_email"),
         ("password", "s" * 7, "string_too_short"),
         ("password", "s" * 129, "string_too_long"),
         ("referralCode", "00000000", "unknown_referral_code"),
