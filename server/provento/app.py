@@ -12,7 +12,12 @@ from provento.error_handlers import add_error_handlers
 from provento.errors import ErrorResponse
 from provento.health.router import router as health_router
 from provento.imports.router import router as imports_router
-from provento.middleware import REQUEST_ID_HEADER, BodyLimitErrorMiddleware, RequestLogMiddleware
+from provento.middleware import (
+    REQUEST_ID_HEADER,
+    BodyLimitErrorMiddleware,
+    NoStoreMiddleware,
+    RequestLogMiddleware,
+)
 from provento.resources import Resources, close_resources, create_resources
 from provento.scans.router import router as scans_router
 from provento.settings import Settings
@@ -29,6 +34,7 @@ def create_app(settings: Settings) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

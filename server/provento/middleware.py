@@ -52,6 +52,21 @@ class RequestLogMiddleware:
                     await create_error_response(error)(scope, receive, send_with_request_id)
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of HTTP caches. A phone's cache is on disk and outlives a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_no_store(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self._app(scope, receive, send_with_no_store)
+
+
 class BodyLimitErrorMiddleware:
     """Replaces Starlette's plain-text 413, which bypasses exception handlers, with JSON."""
 

@@ -5,6 +5,7 @@ import re
 import pytest
 
 from provento.app import create_api
+from tests.scans.uploads import upload_scan
 from tests.support.api import get_error, get_field_errors, pull_page, push_operations, save_records
 from tests.support.builders import (
     build_entry,
@@ -93,6 +94,21 @@ async def test_another_users_ids_are_unknown_references(other_client):
         "source_not_found",
         "entry_not_found",
     ]
+
+
+@pytest.mark.parametrize(("method", "path"), [route for route in PRIVATE_ROUTES if "{" in route[1]])
+async def test_another_users_id_in_a_path_is_unknown(client, other_client, method, path):
+    job = (await upload_scan(client)).json()
+    stored_account = await read_account(client)
+
+    # A route with another kind of id raises KeyError here, until this test covers it.
+    responses = [
+        await other_client.request(method, path.format(scan_id=scan_id), json={"name": "Other"})
+        for scan_id in (job["id"], create_id())
+    ]
+
+    assert responses[0].status_code == responses[1].status_code
+    assert await read_account(client) == stored_account
 
 
 async def test_another_users_operation_id_does_not_count_as_applied(client, other_client):

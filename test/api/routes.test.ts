@@ -1,24 +1,16 @@
 import openapi from '../../server/openapi.json';
 import { ROUTES } from './routes';
 
-const getRouter = (routeName: string) => routeName.split('/')[1];
+const describeRoute = (name, isPublic) => `${name} (${isPublic ? 'public' : 'authenticated'})`;
 
-const serverRoutes = Object.entries(openapi.paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, { security }]) => ({
-    name: `${method.toUpperCase()} ${path}`,
-    isPublic: !security,
-  })),
-);
+test('the routes match openapi.json', () => {
+  const serverRoutes = Object.entries(openapi.paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([method, { security }]) =>
+      describeRoute(`${method.toUpperCase()} ${path}`, !security),
+    ),
+  );
 
-test.each([...new Set(ROUTES.map(route => getRouter(route.name)))])(
-  'the routes under /%s match openapi.json',
-  router => {
-    const describeRoutes = routes =>
-      routes
-        .filter(route => getRouter(route.name) === router)
-        .map(route => `${route.name} (${route.isPublic ? 'public' : 'authenticated'})`)
-        .sort();
+  const routes = ROUTES.map(route => describeRoute(route.name, route.isPublic));
 
-    expect(describeRoutes(ROUTES)).toEqual(describeRoutes(serverRoutes));
-  },
-);
+  expect(routes.sort()).toEqual(serverRoutes.sort());
+});

@@ -28,7 +28,7 @@ async def update_account(
 async def export_account(
     user: CurrentUser, database: DatabaseSession, resources: AppResources
 ) -> AccountExport:
-    """Returns the profile, the subscription and the whole ledger."""
+    """Returns the profile, the subscription, the whole ledger and the stored scan jobs."""
     return await service.build_export(database, user, resources.settings.subscription_price_cents)
 
 

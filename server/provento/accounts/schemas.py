@@ -5,6 +5,7 @@ from pydantic import ConfigDict
 
 from provento.billing.schemas import Subscription
 from provento.entries.schemas import Entry
+from provento.scans.schemas import ScanJob
 from provento.schemas import Language, Name, Schema
 from provento.sources.schemas import Source
 from provento.tax_ids import Cpf
@@ -35,3 +36,4 @@ class AccountExport(Schema):
     subscription: Subscription
     sources: list[Source]
     entries: list[Entry]
+    scans: list[ScanJob]

@@ -12,6 +12,8 @@ from provento.billing.service import build_subscription, start_trial
 from provento.entries.models import EntryRow
 from provento.entries.queries import select_entries_json
 from provento.errors import InvalidFieldError
+from provento.scans.models import Scan
+from provento.scans.service import build_scan_job
 from provento.schemas import Language
 from provento.sources.models import SourceRow
 from provento.sources.queries import select_sources_json
@@ -66,6 +68,9 @@ async def build_export(database: AsyncSession, user: User, list_price_cents: int
         select_entries_json(EntryRow.user_id == user.id).label("entries"),
     )
     ledger = (await database.execute(statement)).mappings().one()
+    scans = await database.scalars(
+        select(Scan).where(Scan.user_id == user.id).order_by(Scan.created_at)
+    )
     return AccountExport(
         exported_at=datetime.now(UTC),
         account=Account.model_validate(user),
@@ -73,6 +78,7 @@ async def build_export(database: AsyncSession, user: User, list_price_cents: int
         subscription=await build_subscription(database, user.id, list_price_cents),
         sources=ledger["sources"],
         entries=ledger["entries"],
+        scans=[build_scan_job(scan) for scan in scans],
     )
 
 

@@ -1,5 +1,6 @@
 from sqlalchemy import text
 
+from tests.scans.uploads import upload_scan
 from tests.support.api import (
     get_error,
     get_field_errors,
@@ -51,11 +52,19 @@ async def test_the_export_holds_the_profile_and_more_than_a_page_of_entries(clie
     assert export["entries"] == await pull_entries(client)
 
 
+async def test_the_export_holds_only_the_callers_scan_jobs(client, other_client):
+    job = (await upload_scan(client)).json()
+    await upload_scan(other_client)
+
+    assert (await client.get("/account/export")).json()["scans"] == [job]
+
+
 async def test_deletion_leaves_only_the_accounts_id(client, account, database):
     source = build_source()
     await save_records(client, source, build_settled_entry(source))
     await push_operations(client, build_operation("deleteEntry", entryId=create_id()))
     await request_password_reset(client, account.email)
+    await upload_scan(client)
 
     await client.delete("/account")
 

@@ -18,6 +18,7 @@ function exportAccount(request: AuthenticatedRequest<never>) {
     subscription: getSubscription(request),
     sources: [...sources.values()],
     entries: [...entries.values()],
+    scans: [],
   };
 }
 
