@@ -26,6 +26,8 @@ export const account = {
     message_one: '{{count}} edit has not been sent and will be lost. Connect first to keep it.',
     message_other:
       '{{count}} edits have not been sent and will be lost. Connect first to keep them.',
+    unreadableMessage:
+      "This phone's data couldn't be read. Any edits that have not been sent will be lost.",
   },
   deleteAccount: {
     title: 'Delete account',

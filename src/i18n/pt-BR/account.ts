@@ -29,6 +29,8 @@ export const account: typeof english = {
       '{{count}} alteração não foi enviada e será perdida. Conecte-se antes para guardá-la.',
     message_other:
       '{{count}} alterações não foram enviadas e serão perdidas. Conecte-se antes para guardá-las.',
+    unreadableMessage:
+      'Não foi possível ler os dados deste celular. Se houver alterações não enviadas, elas serão perdidas.',
   },
   deleteAccount: {
     title: 'Excluir conta',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { useLedgerStore } from '../../../store/ledgerStore';
 import { useSyncStatusStore } from '../../../store/syncStatusStore';
 import { useSession } from '../../../sync/SessionProvider';
 
@@ -11,12 +12,17 @@ export function useSignOut(): () => Promise<void> {
   return async function confirmSignOut() {
     const { pendingCount, refusedOperations } = useSyncStatusStore.getState();
     const unsentCount = pendingCount + refusedOperations.length;
+    // An outbox that has not been read may hold edits that the counts omit.
+    const { status } = useLedgerStore.getState();
+    const isOutboxUnread = status === 'failed' || status === 'loading';
     const isConfirmed = await confirm({
       icon: 'logout',
       title: t('signOut.question'),
-      message: t('signOut.message', { count: unsentCount }),
+      message: isOutboxUnread
+        ? t('signOut.unreadableMessage')
+        : t('signOut.message', { count: unsentCount }),
       confirmLabel: t('signOut.title'),
-      isDestructive: unsentCount > 0,
+      isDestructive: isOutboxUnread || unsentCount > 0,
     });
     if (isConfirmed) {
       await signOut();
