@@ -1,8 +1,10 @@
+import { exportAccount } from '../src/api/endpoints/account';
+import { changePassword } from '../src/api/endpoints/auth';
 import { buildEntry, buildSource } from '../test/builders';
 import { expect, getApiUrl, openApp, test } from './support';
 import { createRefusedReceipt } from './support/conflicts';
 import { addEntry, getEntryRows, openEntriesTab } from './support/entryForm';
-import { openSetting } from './support/session';
+import { openSetting, submitSignIn } from './support/session';
 
 const getSyncBanner = page => page.getByTestId('sync-banner').filter({ visible: true });
 
@@ -41,6 +43,19 @@ test.describe('with a synced shift', () => {
     await page.reload();
     await openEntriesTab(page);
     await expect(getEntryRows(page)).toHaveCount(2);
+  });
+
+  test('an edit queued before a 401 is sent after the next sign-in', async ({ page, account }) => {
+    const newPassword = 'another long password';
+    await page.context().setOffline(true);
+    await addEntry(page, { gross: '777' });
+    await changePassword(account.api, { currentPassword: account.password, newPassword });
+    await page.context().setOffline(false);
+    await page.getByText('Your session ended').waitFor();
+
+    await submitSignIn(page, account.email, newPassword);
+
+    await expect.poll(async () => (await exportAccount(account.api)).entries).toHaveLength(2);
   });
 
   test('sign-out warns about an unsent edit', async ({ page }) => {
