@@ -27,7 +27,8 @@ export function RefusedEditCard({
   // In an operation over several entries, the error's path is ['updates', index, ...].
   const updateIndex = errors[0]?.path[0] === 'updates' ? Number(errors[0].path[1] ?? 0) : 0;
   const recordId = getRecordIds(operation)[updateIndex];
-  const entry = ledger.entries.get(recordId);
+  // The ledger omits a refused edit that conflicts with a receipt or whose source is missing.
+  const entry = operation.type === 'upsertEntry' ? operation.entry : ledger.entries.get(recordId);
   const source = ledger.sources.get(entry?.sourceId ?? recordId);
   const description = [
     source?.name,
