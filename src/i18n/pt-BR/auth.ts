@@ -21,7 +21,7 @@ export const auth: typeof english = {
   reset: {
     title: 'Redefinir senha',
     requestTitle: 'Esqueceu a senha?',
-    requestMessage: 'Enviamos um código por e-mail para você escolher uma nova.',
+    requestMessage: 'Vamos enviar um código por e-mail para você escolher uma nova.',
     sendCode: 'Enviar código',
     confirmTitle: 'Confira seu e-mail',
     confirmMessage: 'Se {{email}} tem uma conta, recebeu um código válido por 15 minutos.',

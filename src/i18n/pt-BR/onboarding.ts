@@ -5,6 +5,6 @@ export const onboarding: typeof english = {
   message: 'Dois dados e você já pode lançar o primeiro plantão.',
   currency: 'Moeda',
   currencyName: 'Real brasileiro (R$)',
-  addHospital: 'Adicionar meu primeiro hospital',
+  addHospital: 'Adicionar um hospital',
   skip: 'Deixar para depois',
 };
