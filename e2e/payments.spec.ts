@@ -3,7 +3,16 @@ import { createRange } from '../src/domain/collections';
 import { addDays } from '../src/domain/dates';
 import type { Entry } from '../src/domain/types';
 import { buildEntry, buildPayout, buildReceipt, buildSource } from '../test/builders';
-import { expect, openApp, readSharedText, setPickerDate, test, type TestAccount } from './support';
+import {
+  createTrialAccount,
+  expect,
+  openApp,
+  readSharedText,
+  setPickerDate,
+  test,
+  type TestAccount,
+} from './support';
+import { openEntry } from './support/entryForm';
 import { deleteEntryRemotely } from './support/remoteChanges';
 
 test.use({ now: '2026-08-15T12:00:00-03:00' });
@@ -206,6 +215,24 @@ test('Mark received offers the tax of the last payment', async ({ page, account,
   await expect(page.getByText(/R\$123\.00 is withheld and R\$1,877\.00 arrives/)).toBeVisible();
   await getButton(page, 'Yes, same tax').tap();
   await expect(page.getByTestId('installment-row')).toContainText('R$1,877.00');
+});
+
+test('Mark received opens Subscription without asking about tax when read-only', async ({
+  page,
+  today,
+}) => {
+  const account = await createTrialAccount();
+  const receipts = [buildReceipt({ receivedAt: today, settledCents: 70000, irrfCents: 1050 })];
+  await account.seed({
+    sources: [buildSource()],
+    entries: buildShifts(1, { serviceDate: today, receipts }),
+  });
+  await account.sendBillingEvent({ type: 'expired' });
+  await openApp(page, account);
+  await page.getByRole('button', { name: /Read-only/ }).waitFor();
+  await openEntry(page);
+  await page.getByRole('button', { name: /^Mark received: installment/ }).tap();
+  await expect(page.getByRole('heading', { name: 'Subscription', exact: true })).toBeVisible();
 });
 
 test('the late-payment message has gross amounts, and no payout or note', async ({

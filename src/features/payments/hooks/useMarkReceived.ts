@@ -6,11 +6,14 @@ import { sumDeductions, suggestWithholding } from '../../../domain/deductions';
 import { createSettlementChange, MAX_RECEIPT_COUNT } from '../../../domain/payment';
 import { createReceipt, getOpenCents } from '../../../domain/receipts';
 import { createMarkReceivedChange, findEarliestOpenInstallment } from '../../../domain/status';
+import { isReadOnly } from '../../../domain/subscription';
 import type { Entry, Installment } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
+import { getCachedSubscription } from '../../../hooks/useSubscription';
 import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation } from '../../../navigation/routes';
+import { useServices } from '../../../services/ServicesContext';
 import { useLedgerStore } from '../../../store/ledgerStore';
 
 /** `installment` defaults to the entry's earliest open one. */
@@ -27,11 +30,17 @@ export function useMarkReceived(): MarkReceived {
   const confirm = useConfirm();
   const saveChanges = useSaveChanges();
   const today = useToday();
+  const { clock } = useServices();
 
   return useCallback(
     async (entry, installment = findEarliestOpenInstallment(entry)) => {
       const openCents = installment ? getOpenCents(installment) : 0;
       if (!installment || openCents === 0) {
+        return;
+      }
+      // `saveChanges` checks this too, but only after the user has answered the tax question.
+      if (isReadOnly(getCachedSubscription(), clock.getTime())) {
+        navigation.navigate('Subscription');
         return;
       }
       if (installment.receipts.length >= MAX_RECEIPT_COUNT) {
@@ -65,6 +74,6 @@ export function useMarkReceived(): MarkReceived {
         navigation.navigate('ReceiptForm', { entryId: entry.id, installmentId: installment.id });
       }
     },
-    [t, formatMoney, navigation, confirm, saveChanges, today],
+    [t, formatMoney, navigation, confirm, saveChanges, today, clock],
   );
 }
