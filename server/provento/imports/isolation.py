@@ -8,10 +8,9 @@ import asyncio
 import multiprocessing
 import multiprocessing.forkserver
 import resource
-import signal
 import sys
-from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
-from concurrent.futures.process import BrokenProcessPool
+from concurrent.futures import ThreadPoolExecutor
+from multiprocessing.connection import Connection
 from pathlib import Path
 
 from provento.imports import limits
@@ -37,30 +36,46 @@ async def build_preview_json(data: bytes, options: ImportOptions) -> str:
 
 
 def _supervise_reader(data: bytes, options: ImportOptions) -> str:
-    with ProcessPoolExecutor(
-        max_workers=1,
-        mp_context=_process_context,
-        initializer=_limit_resources,
-        initargs=(limits.READER_TIMEOUT_SECONDS, limits.MAX_READER_MEMORY_BYTES),
-    ) as executor:
-        try:
-            return executor.submit(_run_reader, data, options).result()
-        except (BrokenProcessPool, MemoryError):
-            raise SpreadsheetError(
-                "spreadsheet_too_complex", "Reading the file exceeded the time or memory limit."
-            ) from None
+    """Raise `EOFError` if the child exits without a result, which is not the file's fault."""
+    receiver, sender = _process_context.Pipe(duplex=False)
+    process = _process_context.Process(
+        target=_run_reader, args=(sender, data, options, limits.MAX_READER_MEMORY_BYTES)
+    )
+    with receiver:
+        with sender:
+            process.start()
+        if not receiver.poll(limits.READER_TIMEOUT_SECONDS):
+            process.kill()
+            process.join()
+            raise SpreadsheetError("spreadsheet_too_complex", "Reading exceeded the time limit.")
+        result: str | Exception = receiver.recv()
+    process.join()
+    if isinstance(result, MemoryError):
+        raise SpreadsheetError("spreadsheet_too_complex", "Reading exceeded the memory limit.")
+    if isinstance(result, Exception):
+        raise result
+    return result
 
 
-def _limit_resources(timeout_seconds: int, max_memory_bytes: int) -> None:
-    # SIGALRM has no handler, so it terminates the process whatever code is running.
-    signal.alarm(timeout_seconds)
+def _run_reader(
+    sender: Connection, data: bytes, options: ImportOptions, max_memory_bytes: int
+) -> None:
+    _limit_memory(max_memory_bytes)
+    result: str | Exception
+    try:
+        result = build_preview(data, options).model_dump_json(by_alias=True)
+    except MemoryError:
+        # A new error has no traceback, whose frames would keep the exhausted memory allocated.
+        result = MemoryError()
+    except Exception as error:
+        result = error
+    sender.send(result)
+
+
+def _limit_memory(max_memory_bytes: int) -> None:
     # Only Linux enforces RLIMIT_AS. The limit is on growth, because imported libraries reserve
     # address space in proportion to the number of cores.
     if sys.platform == "linux":
         page_count = int(Path("/proc/self/statm").read_text().split()[0])
         max_size = page_count * resource.getpagesize() + max_memory_bytes
         resource.setrlimit(resource.RLIMIT_AS, (max_size, max_size))
-
-
-def _run_reader(data: bytes, options: ImportOptions) -> str:
-    return build_preview(data, options).model_dump_json(by_alias=True)
