@@ -10,6 +10,8 @@ import {
   tapContinue,
 } from './support/spreadsheets';
 
+const SHEET_ANIMATION_MS = 250;
+
 test.use({ now: '2027-01-11T12:00:00-03:00' });
 
 test.beforeEach(async ({ page, account, t }) => {
@@ -20,6 +22,17 @@ test.beforeEach(async ({ page, account, t }) => {
 
 const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).tap();
 const chooseOption = (page: Page, name: string) => page.getByRole('radio', { name }).tap();
+
+/** On a busy machine, a tap during the sheet's opening animation can reach the next option. */
+async function chooseSheetOption(page: Page, name: string) {
+  const option = page.getByRole('radio', { name });
+  await expect(async () => {
+    const box = await option.boundingBox();
+    await page.waitForTimeout(SHEET_ANIMATION_MS);
+    expect(await option.boundingBox()).toEqual(box);
+  }).toPass();
+  await option.tap();
+}
 
 async function confirmImport(page: Page) {
   await page.getByRole('button', { name: /^Import \d+ entr/ }).tap();
@@ -56,7 +69,7 @@ test('a second import adds nothing, and identical rows stay two', async ({ page,
   await pickSpreadsheet(page, t, file);
   await tapContinue(page, t);
   await tapButton(page, 'Link to a source');
-  await chooseOption(page, 'Hospital Santa Clara');
+  await chooseSheetOption(page, 'Hospital Santa Clara');
   await tapContinue(page, t);
   await confirmImport(page);
   await tapButton(page, 'Done');
@@ -92,10 +105,10 @@ test('a changed column and the answers decide what is imported', async ({ page, 
   const lines = ['Data;Valor;Líquido;Situação', '05/03;900;850;na conta', '06/03;900;800;não'];
   await pickSpreadsheet(page, t, createCsv(lines));
   await tapButton(page, "Líquido: Don't import");
-  await chooseOption(page, 'Gross value');
+  await chooseSheetOption(page, 'Gross value');
   await tapContinue(page, t);
   await tapButton(page, 'Year: Choose');
-  await chooseOption(page, '2025');
+  await chooseSheetOption(page, '2025');
   await tapContinue(page, t);
   await chooseOption(page, 'Already received');
   await tapContinue(page, t);
@@ -148,7 +161,7 @@ test('a failed request keeps the changed columns for a retry', async ({ page, t 
   const lines = ['Data;Local;Valor;Líquido', '05/03/2027;Hospital Santa Clara;900;850'];
   await pickSpreadsheet(page, t, createCsv(lines));
   await tapButton(page, "Líquido: Don't import");
-  await chooseOption(page, 'Gross value');
+  await chooseSheetOption(page, 'Gross value');
   await page.route('**/imports/preview', route => route.abort(), { times: 1 });
   await tapContinue(page, t);
   await expect(page.getByRole('alert')).toContainText("Couldn't reach the server");
