@@ -1,6 +1,6 @@
 /** Signs the fake billing's events. Like the session secret, it protects only local data. */
 export const BILLING_SECRET = 'development-billing-secret-not-for-production';
-export const SESSION_SECRET = 'development-session-secret-not-for-production';
+const SESSION_SECRET = 'development-session-secret-not-for-production';
 
 export const DEFAULT_DATABASE_URL = 'postgresql://localhost:5432/provento';
 export const DEFAULT_REDIS_URL = 'redis://localhost:6379';
