@@ -27,7 +27,7 @@ export const payments = {
     surplus: 'Add {{amount}} as occasional income',
     surplusHint: 'With any tax withheld, the payment is this much above the selected items.',
     surplusTaxHint:
-      'More arrived than the selected items add up to. If tax was withheld, enter it here.',
+      'More arrived than the selected items add up to. The extra is added as occasional income unless you turn that off below. If tax was withheld, enter it here.',
     ownShare: 'Your share',
     negativeShare: 'Your share would be negative:\n{{amount}}',
     negativeShareMessage:

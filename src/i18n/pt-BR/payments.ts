@@ -28,7 +28,8 @@ export const payments: typeof english = {
     stillOwed: 'Segue em aberto',
     surplus: 'Lançar {{amount}} como avulso',
     surplusHint: 'Contando as retenções, o pagamento passa dos itens marcados nesse valor.',
-    surplusTaxHint: 'Caiu mais do que a soma dos itens marcados. Se houve retenção, informe aqui.',
+    surplusTaxHint:
+      'Caiu mais do que a soma dos itens marcados. A sobra entra como avulso, a menos que você desative abaixo. Se houve retenção, informe aqui.',
     ownShare: 'Sua parte',
     negativeShare: 'Sua parte ficaria negativa:\n{{amount}}',
     negativeShareMessage: '{{item}}: a glosa é maior do que sobra para você depois do repasse.',
