@@ -114,6 +114,18 @@ test.describe('with a source', () => {
     await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('First shift here');
   });
 
+  test('saving from the Entries tab shows the month of the new entry', async ({ page }) => {
+    await openEntriesTab(page);
+    await addEntry(page, { date: '2027-03-09' });
+    await expect(getEntryRows(page)).toHaveText([/Due Apr 10/]);
+  });
+
+  test('saving from the calendar shows the day of the new entry', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Calendar' }).tap();
+    await addEntry(page, { date: '2027-03-09' });
+    await expect(getEntryRows(page)).toHaveText([/Due Apr 10/]);
+  });
+
   test('a double tap on Save records one entry', async ({ page }) => {
     await openEntryForm(page);
     await page.getByRole('button', { name: 'Save' }).dblclick();
@@ -172,6 +184,25 @@ test.describe('with earlier entries', () => {
     await expect(page.getByRole('textbox', { name: "Colleague's name" })).toHaveValue('Dr. João');
   });
 
+  test('saving clears a filter that would hide the new entry', async ({ page }) => {
+    await openEntriesTab(page);
+    await page.getByRole('button', { name: 'Status:' }).tap();
+    await page.getByRole('radio', { name: 'Received' }).tap();
+    await addEntry(page);
+    await expect(getEntryRows(page)).toHaveText([/Due Feb 10/, /Received/]);
+  });
+
+  test('saving an edit keeps a filter that the entry still matches', async ({ page }) => {
+    await openEntriesTab(page);
+    await page.getByRole('button', { name: 'Status:' }).tap();
+    await page.getByRole('radio', { name: 'Received' }).tap();
+    await getEntryRows(page).tap();
+    await page.getByRole('button', { name: 'Edit' }).tap();
+    await fillEntryForm(page, { note: 'ICU' });
+    await saveEntryForm(page);
+    await expect(page.getByRole('button', { name: 'Status: Received' })).toBeVisible();
+  });
+
   test('an edit below the received amount is refused', async ({ page }) => {
     await openEntry(page);
     await page.getByRole('button', { name: 'Edit' }).tap();
@@ -184,7 +215,6 @@ test.describe('with earlier entries', () => {
     await openEntry(page);
     await page.getByRole('button', { name: 'Duplicate' }).tap();
     await saveEntryForm(page);
-    await page.getByRole('button', { name: 'Back' }).tap();
     await expect(getEntryRows(page)).toHaveText([/R\$900\.00Due Feb 10/, /R\$900\.00Received/]);
   });
 });
@@ -208,6 +238,7 @@ test('an edit that the server refuses shows its reason on the form', async ({
   await fillEntryForm(page, { gross: '500' });
   await saveEntryForm(page);
   await page.context().setOffline(false);
+  await openEntry(page);
   await page.getByRole('button', { name: 'Edit' }).tap();
   await expect(page.getByRole('alert')).toContainText('This change was not synced');
   await expect(getGross(page)).toHaveValue('500.00');

@@ -90,10 +90,16 @@ test.describe('a saved series', () => {
       await fillEntryForm(page, { gross: '1500' });
       await page.getByRole('button', { name: 'Save' }).tap();
       await page.getByRole('button', { name: scope }).tap();
-      await page.getByRole('button', { name: 'Back' }).tap();
       await expect(getEntryRows(page)).toHaveText([...expected]);
     });
   }
+
+  test('a double tap on a scope deletes once, so Undo restores the entry', async ({ page }) => {
+    await page.getByRole('button', { name: 'Delete entry' }).tap();
+    await page.getByRole('button', { name: 'Only this entry' }).dblclick();
+    await page.getByRole('button', { name: 'Undo' }).tap();
+    await expect(getEntryRows(page)).toHaveCount(4);
+  });
 
   test('deleting this and the following keeps a received entry', async ({ page }) => {
     await page.getByRole('button', { name: 'Delete entry' }).tap();
@@ -109,6 +115,5 @@ test('any entry starts a series without being copied', async ({ page, account })
   await openRepeat(page);
   await page.getByRole('button', { name: 'Apply' }).tap();
   await saveEntryForm(page);
-  await page.getByRole('button', { name: 'Back' }).tap();
   await expect(getEntryRows(page)).toHaveCount(4);
 });

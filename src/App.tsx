@@ -10,6 +10,7 @@ import { NavigationRoot } from './navigation/NavigationRoot';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
 import { SessionProvider } from './sync/SessionProvider';
+import { ThemeProvider } from './theme';
 
 /** Calls fail at once instead of pausing offline or retrying, so that screens can offer a retry. */
 function createQueryClient(): QueryClient {
@@ -38,7 +39,11 @@ export function App({ services }: { services: Services }) {
 
 function AppContent() {
   const arePreferencesLoaded = usePersistedPreferences();
-  return <CrashBoundary>{arePreferencesLoaded && <NavigationRoot />}</CrashBoundary>;
+  return (
+    <ThemeProvider>
+      <CrashBoundary>{arePreferencesLoaded && <NavigationRoot />}</CrashBoundary>
+    </ThemeProvider>
+  );
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,27 +1,19 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, spacing, useTheme } from '../theme';
-import { FitText } from './FitText';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { Money } from './Money';
+import type { PeriodSteps } from './periodSteps';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface PeriodStep {
-  label: string;
-  disabled?: boolean;
-  onPress(): void;
-}
-
-export interface AmountCardProps {
+export interface AmountCardProps extends Partial<PeriodSteps> {
   title: string;
   cents: number;
   caption: string;
   /** Up to three figures shown below the amount. */
   details?: { label: string; value: string }[];
-  previous?: PeriodStep;
-  next?: PeriodStep;
   onTitlePress?(): void;
 }
 
@@ -69,11 +61,11 @@ export function AmountCard({
       </View>
       {details && (
         <View style={styles.details}>
-          {details.map(({ label, value }, index) => (
-            <View key={label} style={[styles.detail, index > 0 && styles.detailDivider]}>
-              <FitText variant="strong" color="onGradient" align="center">
+          {details.map(({ label, value }) => (
+            <View key={label} style={styles.detail}>
+              <Text isTabular variant="strong" color="onGradient" align="center">
                 {value}
-              </FitText>
+              </Text>
               <Text variant="caption" color="onGradient" align="center">
                 {label}
               </Text>
@@ -97,12 +89,20 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
   step: { backgroundColor: colors.gradientHighlight },
+  // A figure that does not fit wraps to a new line. The gaps draw the dividers.
   details: {
     flexDirection: 'row',
-    paddingVertical: 10,
+    flexWrap: 'wrap',
+    gap: 1,
+    overflow: 'hidden',
     borderRadius: radius.control,
+  },
+  detail: {
+    minWidth: '32%',
+    maxWidth: '100%',
+    flexGrow: 1,
+    paddingHorizontal: 6,
+    paddingVertical: 10,
     backgroundColor: colors.gradientShade,
   },
-  detail: { flex: 1, paddingHorizontal: 6 },
-  detailDivider: { borderLeftWidth: 1, borderLeftColor: colors.gradientHighlight },
 }));

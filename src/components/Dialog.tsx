@@ -26,7 +26,11 @@ export function Dialog({
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centered}
+      >
         <View style={styles.card}>
           <View style={styles.texts}>
             <IconCircle icon={icon} tone={tone} size={56} />

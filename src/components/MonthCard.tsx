@@ -1,10 +1,9 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { addMonthsToMonth } from '../domain/dates';
 import type { Month } from '../domain/types';
 import { useFormatters } from '../hooks/useFormatters';
 import { AmountCard, type AmountCardProps } from './AmountCard';
 import { MonthSheet } from './MonthSheet';
+import { useMonthSteps } from './periodSteps';
 
 interface MonthCardProps extends Pick<AmountCardProps, 'cents' | 'caption' | 'details'> {
   month: Month;
@@ -13,19 +12,15 @@ interface MonthCardProps extends Pick<AmountCardProps, 'cents' | 'caption' | 'de
 
 /** An `AmountCard` whose arrows step through months and whose title opens a month picker. */
 export function MonthCard({ month, onMonthChange, ...props }: PropsWithChildren<MonthCardProps>) {
-  const { t } = useTranslation();
+  const steps = useMonthSteps(month, onMonthChange);
   const { formatMonth } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <AmountCard
         {...props}
+        {...steps}
         title={formatMonth(month)}
-        previous={{
-          label: t('previousMonth'),
-          onPress: () => onMonthChange(addMonthsToMonth(month, -1)),
-        }}
-        next={{ label: t('nextMonth'), onPress: () => onMonthChange(addMonthsToMonth(month, 1)) }}
         onTitlePress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -8,6 +8,7 @@ import { useToday } from '../hooks/useToday';
 import { CONTROL_HEIGHT, createStyles, radius, spacing } from '../theme';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { useYearSteps } from './periodSteps';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -24,6 +25,7 @@ export function MonthSheet({ month, onSelect, onClose }: MonthSheetProps) {
   const { formatMonth } = useFormatters();
   const currentMonth = getMonth(useToday());
   const [year, setYear] = useState(getYear(month));
+  const { previous, next } = useYearSteps(year, setYear);
 
   function selectMonth(option: Month) {
     onClose();
@@ -33,13 +35,9 @@ export function MonthSheet({ month, onSelect, onClose }: MonthSheetProps) {
   return (
     <Sheet title={t('chooseMonth')} onClose={onClose}>
       <View style={styles.yearRow}>
-        <IconButton
-          icon="chevron-left"
-          label={t('previousYear')}
-          onPress={() => setYear(year - 1)}
-        />
+        <IconButton icon="chevron-left" {...previous} />
         <Text variant="heading">{year}</Text>
-        <IconButton icon="chevron-right" label={t('nextYear')} onPress={() => setYear(year + 1)} />
+        <IconButton icon="chevron-right" {...next} />
       </View>
       <View style={styles.grid}>
         {getMonthsOfYear(year).map(option => (

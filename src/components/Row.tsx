@@ -3,19 +3,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 
 interface RowProps {
-  /** Children that would be narrower than this, at the current font scale, wrap to a new line. */
-  minColumnWidth?: number;
+  /**
+   * Children that would be narrower than this, at the current font scale, wrap to a new line.
+   * With one width per child, the columns share the spare width in the same proportion.
+   */
+  minColumnWidth?: number | number[];
 }
 
-/** Lays children out as equal columns, such as two fields or two buttons. */
+/** Lays children out as columns, such as two fields or two buttons. */
 export function Row({ minColumnWidth = 100, children }: PropsWithChildren<RowProps>) {
-  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  function getColumnStyle(index: number) {
+    const width = Array.isArray(minColumnWidth) ? minColumnWidth[index] : minColumnWidth;
+    return { flexBasis: width * fontScale, flexGrow: width, flexShrink: 1 };
+  }
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
-        .map(child => (
-          <View key={child.key} style={[styles.column, { flexBasis }]}>
+        .map((child, index) => (
+          <View key={child.key} style={getColumnStyle(index)}>
             {child}
           </View>
         ))}
@@ -25,5 +32,4 @@ export function Row({ minColumnWidth = 100, children }: PropsWithChildren<RowPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,9 +4,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useEffect, useId, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyles, radius, spacing } from '../theme';
@@ -15,11 +15,11 @@ import { Text } from './Text';
 
 const ANIMATION = { duration: 220 };
 
-const useOpenSheetCount = create<number>(() => 0);
+const useOpenSheetStore = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Lets the root hide the screens behind a sheet from screen readers. */
 export function useIsSheetOpen(): boolean {
-  return useOpenSheetCount(count => count > 0);
+  return useOpenSheetStore(({ ids }) => ids.length > 0);
 }
 
 interface SheetProps {
@@ -35,14 +35,16 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    useOpenSheetCount.setState(count => count + 1);
-    return () => useOpenSheetCount.setState(count => count - 1);
-  }, []);
+    useOpenSheetStore.setState(({ ids }) => ({ ids: [...ids, sheetId] }));
+    return () =>
+      useOpenSheetStore.setState(({ ids }) => ({ ids: ids.filter(id => id !== sheetId) }));
+  }, [sheetId]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -76,8 +78,8 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
+        <SheetBody
+          sheetId={sheetId}
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
@@ -88,10 +90,17 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             <IconButton icon="close" label={t('close')} color="textSecondary" onPress={onClose} />
           </View>
           {children}
-        </View>
+        </SheetBody>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Ignores touches while the sheet slides away, so that a double tap cannot choose twice. */
+function SheetBody({ sheetId, style, ...props }: ViewProps & { sheetId: string }) {
+  const styles = useStyles();
+  const isOpen = useOpenSheetStore(({ ids }) => ids.includes(sheetId));
+  return <View role="dialog" {...props} style={[style, !isOpen && styles.closing]} />;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -125,6 +134,7 @@ const useStyles = createStyles(({ colors }) => ({
   handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   handleIndicator: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.track },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  closing: { pointerEvents: 'none' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

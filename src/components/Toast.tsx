@@ -60,6 +60,8 @@ function ToastContent({ message, isError, action }: ToastOptions) {
       </Text>
       {action && (
         <Touchable
+          // The toast's swipe would otherwise take over a tap that moves by more than 2 dp.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             hideToast();

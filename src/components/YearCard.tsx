@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountCard, type AmountCardProps } from './AmountCard';
+import { useYearSteps } from './periodSteps';
 
 interface YearCardProps extends Pick<AmountCardProps, 'cents' | 'caption' | 'details'> {
   year: number;
@@ -9,13 +9,6 @@ interface YearCardProps extends Pick<AmountCardProps, 'cents' | 'caption' | 'det
 
 /** An `AmountCard` whose arrows step through years. */
 export function YearCard({ year, onYearChange, ...props }: PropsWithChildren<YearCardProps>) {
-  const { t } = useTranslation();
-  return (
-    <AmountCard
-      {...props}
-      title={String(year)}
-      previous={{ label: t('previousYear'), onPress: () => onYearChange(year - 1) }}
-      next={{ label: t('nextYear'), onPress: () => onYearChange(year + 1) }}
-    />
-  );
+  const steps = useYearSteps(year, onYearChange);
+  return <AmountCard {...props} {...steps} title={String(year)} />;
 }

@@ -8,6 +8,7 @@ import {
   getDaysBetween,
   getWeekday,
   isValidDate,
+  isValidMonth,
   toCalendarDate,
   toLocalDate,
 } from './dates';
@@ -23,6 +24,15 @@ test.each([
   ['2027-01-15', -1, '2026-12-15'],
 ])('addMonths(%s, %d) is %s', (date, monthCount, expected) => {
   expect(addMonths(date, monthCount)).toBe(expected);
+});
+
+test.each([
+  ['1999-12', false],
+  ['2000-01', true],
+  ['2099-12', true],
+  ['2100-01', false],
+])('isValidMonth(%s) is %s', (month, expected) => {
+  expect(isValidMonth(month)).toBe(expected);
 });
 
 test('addMonthsToMonth crosses a year', () => {

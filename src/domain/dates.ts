@@ -32,6 +32,15 @@ export function isValidDate(text: string): boolean {
   return text >= MIN_DATE && text <= MAX_DATE && toCalendarDate(toLocalDate(text)) === text;
 }
 
+/** Whether `year` is within the limits of a date. */
+export function isValidYear(year: number): boolean {
+  return year >= getYear(MIN_DATE) && year <= getYear(MAX_DATE);
+}
+
+export function isValidMonth(month: Month): boolean {
+  return isValidYear(getYear(month));
+}
+
 export function getYear(date: CalendarDate | Month): number {
   return Number(date.slice(0, 4));
 }

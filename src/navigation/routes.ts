@@ -19,7 +19,8 @@ export type TabParamList = {
   Dashboard: undefined;
   /** Opens on `date`, if given. */
   Calendar: { date?: CalendarDate } | undefined;
-  Entries: undefined;
+  /** Opens on a list that has the entry `entryId`, if given. */
+  Entries: { entryId?: string } | undefined;
   Settings: undefined;
 };
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { themes, useTheme, type Theme } from './themes';
+import { useTheme } from './ThemeProvider';
+import { themes, type Theme } from './themes';
 
 /** Builds a style sheet once per theme and returns the hook that selects the current one. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,6 +1,4 @@
-import { useColorScheme } from 'react-native';
 import type { SourceColor } from '../domain/types';
-import { usePreferencesStore } from '../store/preferencesStore';
 import {
   darkColors,
   darkSourceColors,
@@ -28,9 +26,3 @@ export const themes: Record<Theme['scheme'], Theme> = {
   },
   dark: { scheme: 'dark', colors: darkColors, tints: darkTints, sourceColors: darkSourceColors },
 };
-
-export function useTheme(): Theme {
-  const appearance = usePreferencesStore(state => state.appearance);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return themes[appearance === 'system' ? systemScheme : appearance];
-}

@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { CONTROL_HEIGHT, createStyles, spacing, textVariants, useTheme } from '../../theme';
+import { CONTROL_HEIGHT, createStyles, spacing, textVariants } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { useFieldStyles } from './Field';
+import { useInputColors } from './useInputColors';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -19,7 +20,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({ icon, prefix, action, isInvalid, onFocus, onBlur, ...props }: InputProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -36,9 +37,9 @@ export function Input({ icon, prefix, action, isInvalid, onFocus, onBlur, ...pro
         </Text>
       ) : null}
       <TextInput
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
-        keyboardAppearance={scheme}
+        {...inputColors}
+        // iOS scrolls the page to a multiline input's caret only if the input itself cannot scroll.
+        scrollEnabled={!props.multiline}
         {...props}
         style={[styles.input, props.multiline && styles.multiline]}
         onFocus={event => {

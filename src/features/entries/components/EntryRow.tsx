@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { Money } from '../../../components/Money';
 import { Text } from '../../../components/Text';
@@ -10,9 +10,7 @@ import type { Entry } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useLedgerStore } from '../../../store/ledgerStore';
-import { spacing } from '../../../theme';
 import { formatShiftTimes } from '../formatShiftTimes';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { EntryIcon } from './EntryIcon';
 import { StatusBadge } from './StatusBadge';
 
@@ -45,7 +43,6 @@ export const EntryRow = memo(function EntryRowView({
   const { t } = useTranslation(['entries', 'common']);
   const { formatDuration } = useFormatters();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrow();
   const source = useLedgerStore(state => state.ledger.sources.get(entry.sourceId));
   const times = formatShiftTimes(entry);
   const count = entry.installments.length;
@@ -58,12 +55,6 @@ export const EntryRow = memo(function EntryRowView({
           count > 1 && t('installmentCount', { count }),
         ];
   const noteLine = (showsNote || entry.type === 'procedure') && entry.note?.split('\n')[0];
-  const figures = (
-    <>
-      <Money cents={cents} />
-      {badge}
-    </>
-  );
   return (
     <ListRow
       testID="entry-row"
@@ -71,29 +62,21 @@ export const EntryRow = memo(function EntryRowView({
       title={source?.name ?? ''}
       subtitle={subtitle ?? description.filter(Boolean).join(' · ')}
       detail={
+        noteLine ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.note}>
+            {noteLine}
+          </Text>
+        ) : null
+      }
+      trailing={
         <>
-          {noteLine ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.note}>
-              {noteLine}
-            </Text>
-          ) : null}
-          {isNarrow && <View style={styles.figures}>{figures}</View>}
+          <Money cents={cents} />
+          {badge}
         </>
       }
-      trailing={!isNarrow && figures}
       onPress={onPress ?? (() => navigation.navigate('EntryDetail', { entryId: entry.id }))}
     />
   );
 });
 
-const styles = StyleSheet.create({
-  note: { maxWidth: '100%' },
-  figures: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-});
+const styles = StyleSheet.create({ note: { maxWidth: '100%' } });

@@ -39,15 +39,19 @@ export function InstallmentBadge({ installment }: { installment: Installment }) 
   }
 }
 
+function ProgressBadge({ count, total }: { count: number; total: number }) {
+  const { t } = useTranslation('entries');
+  return <Badge tone="info" label={t('status.receivedCount', { count, total })} />;
+}
+
 /** Shows progress for an entry that is partly received and on time, or else its next installment. */
 export function StatusBadge({ entry }: { entry: Entry }) {
-  const { t } = useTranslation('entries');
   const today = useToday();
   const installment = findEarliestOpenInstallment(entry) ?? entry.installments[0];
   const count = countReceivedInstallments(entry);
-  if (count > 0 && getInstallmentStatus(installment, today) === 'toReceive') {
-    const total = entry.installments.length;
-    return <Badge tone="info" label={t('status.receivedCount', { count, total })} />;
-  }
-  return <InstallmentBadge installment={installment} />;
+  return count > 0 && getInstallmentStatus(installment, today) === 'toReceive' ? (
+    <ProgressBadge count={count} total={entry.installments.length} />
+  ) : (
+    <InstallmentBadge installment={installment} />
+  );
 }

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldError } from '../../../components/form/Field';
+import { useInputColors } from '../../../components/form/useInputColors';
 import { Text } from '../../../components/Text';
 import { parseMoney } from '../../../domain/money';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createStyles, spacing, textVariants, useTheme } from '../../../theme';
+import { createStyles, spacing, textVariants } from '../../../theme';
 import type { EntryFormState } from './useEntryForm';
 
 /** Fits "R$ 10.000.000,00", so that a pasted amount is never cut to a smaller valid one. */
@@ -18,7 +19,7 @@ export function GrossField({ state }: { state: EntryFormState }) {
   const { values, draft, getError, setValues } = state;
   const styles = useStyles();
   const { t } = useTranslation('entries');
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const { formatAmount } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
   const text = values.grossText ?? (draft.grossCents > 0 ? formatAmount(draft.grossCents) : '');
@@ -59,6 +60,7 @@ export function GrossField({ state }: { state: EntryFormState }) {
             {text || formatAmount(0)}
           </Text>
           <TextInput
+            {...inputColors}
             aria-label={t('form.gross')}
             value={text}
             placeholder={formatAmount(0)}
@@ -67,9 +69,6 @@ export function GrossField({ state }: { state: EntryFormState }) {
             maxLength={MAX_LENGTH}
             selectTextOnFocus
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.primary}
-            keyboardAppearance={scheme}
             style={[StyleSheet.absoluteFill, textVariants[variant], styles.input]}
             onChangeText={grossText => setValues({ grossText })}
             onFocus={() => setIsFocused(true)}

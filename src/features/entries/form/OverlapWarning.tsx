@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { getSource } from '../../../domain/ledger';
@@ -13,11 +14,13 @@ export function OverlapWarning({ state }: { state: EntryFormState }) {
   const { type, serviceDate, times, repeat } = state.values;
   const { t } = useTranslation('entries');
   const formatShortDate = useShortDate();
-  const ledger = useLedger();
+  // The form is still visible after saving, when the current ledger holds the shift itself.
+  const [ledger] = useState(useLedger());
   if (type !== 'shift') {
     return null;
   }
-  const dates = repeat ? listSeriesDates(ledger, repeat, serviceDate, state.entry) : [serviceDate];
+  const repeatDates = repeat ? listSeriesDates(ledger, repeat, serviceDate, state.entry) : [];
+  const dates = repeat && !state.entry ? repeatDates : [serviceDate, ...repeatDates];
   const overlaps = new Set(
     dates.flatMap(date =>
       findOverlappingShifts(ledger, { serviceDate: date, times }, state.entry?.id),

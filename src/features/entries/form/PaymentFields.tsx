@@ -3,12 +3,12 @@ import { DateField } from '../../../components/form/DateField';
 import { FieldError } from '../../../components/form/Field';
 import { SelectField } from '../../../components/form/SelectField';
 import { StepperField } from '../../../components/form/StepperField';
+import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { planInstallments } from '../../../domain/installments';
 import { MAX_INSTALLMENT_COUNT } from '../../../domain/limits';
 import { PAYMENT_METHODS } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { FieldColumn, FieldRow } from './FieldRow';
 import type { EntryFormState } from './useEntryForm';
 
 /** Methods whose name fits the narrowest column. */
@@ -41,39 +41,34 @@ export function PaymentFields({ state }: { state: EntryFormState }) {
   const { draft, getError, setValues } = state;
   const { t } = useTranslation(['entries', 'common']);
   const methodName = t(`common:paymentMethods.${draft.method}`);
+  const methodWidth = methodName.length > MAX_SHORT_METHOD_LENGTH ? 200 : 94;
   const countError = getError('installmentCount');
   return (
     <>
-      <FieldRow>
-        <FieldColumn width={132}>
-          <DateField
-            label={t('form.firstDueDate')}
-            value={draft.firstDueDate}
-            error={getError('firstDueDate')}
-            onChange={firstDueDate => setValues({ firstDueDate })}
-          />
-        </FieldColumn>
-        <FieldColumn width={112}>
-          <StepperField
-            label={t('installments')}
-            value={draft.installmentCount}
-            min={1}
-            max={MAX_INSTALLMENT_COUNT}
-            onChange={installmentCount => setValues({ installmentCount })}
-          />
-        </FieldColumn>
-        <FieldColumn width={methodName.length > MAX_SHORT_METHOD_LENGTH ? 200 : 94}>
-          <SelectField
-            label={t('method')}
-            options={PAYMENT_METHODS.map(value => ({
-              value,
-              label: t(`common:paymentMethods.${value}`),
-            }))}
-            value={draft.method}
-            onChange={method => setValues({ method })}
-          />
-        </FieldColumn>
-      </FieldRow>
+      <Row minColumnWidth={[132, 112, methodWidth]}>
+        <DateField
+          label={t('form.firstDueDate')}
+          value={draft.firstDueDate}
+          error={getError('firstDueDate')}
+          onChange={firstDueDate => setValues({ firstDueDate })}
+        />
+        <StepperField
+          label={t('installments')}
+          value={draft.installmentCount}
+          min={1}
+          max={MAX_INSTALLMENT_COUNT}
+          onChange={installmentCount => setValues({ installmentCount })}
+        />
+        <SelectField
+          label={t('method')}
+          options={PAYMENT_METHODS.map(value => ({
+            value,
+            label: t(`common:paymentMethods.${value}`),
+          }))}
+          value={draft.method}
+          onChange={method => setValues({ method })}
+        />
+      </Row>
       {countError ? <FieldError message={countError} /> : <InstallmentPreview state={state} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ListCard } from '../../../components/Card';
 import { FieldError } from '../../../components/form/Field';
 import { IconButton } from '../../../components/IconButton';
@@ -12,7 +13,6 @@ import { formatPercent } from '../../../domain/money';
 import { createPayout, type PayoutTerms } from '../../../domain/payouts';
 import type { Payout } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useShortDate } from '../hooks/useShortDate';
 import { PayoutSheet } from './PayoutSheet';
 import type { EntryFormState } from './useEntryForm';
@@ -22,7 +22,6 @@ export function PayoutsSection({ state }: { state: EntryFormState }) {
   const { t } = useTranslation('entries');
   const { language } = useFormatters();
   const formatShortDate = useShortDate();
-  const isNarrow = useIsNarrow();
   const [sheet, setSheet] = useState<{ payout?: Payout } | null>(null);
   const payouts = resolvePayouts(draft, entry);
   const error = getError('payouts');
@@ -62,14 +61,13 @@ export function PayoutsSection({ state }: { state: EntryFormState }) {
               leading={<IconCircle icon="account-outline" tone="warning" />}
               title={payout.colleagueName}
               subtitle={describePayout(payout)}
-              detail={isNarrow && <Money cents={payout.amountCents} />}
-              trailing={!isNarrow && <Money cents={payout.amountCents} />}
+              trailing={<Money cents={payout.amountCents} />}
               action={
                 <IconButton
                   icon="close"
                   size={20}
                   color="textSecondary"
-                  style={{ marginHorizontal: -10 }}
+                  style={styles.remove}
                   label={t('payout.remove', { name: payout.colleagueName })}
                   onPress={() =>
                     setValues({ payouts: draft.payouts.filter(({ id }) => id !== payout.id) })
@@ -93,3 +91,5 @@ export function PayoutsSection({ state }: { state: EntryFormState }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ remove: { marginHorizontal: -10 } });

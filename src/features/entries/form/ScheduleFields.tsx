@@ -4,6 +4,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { DateField } from '../../../components/form/DateField';
 import { FieldError } from '../../../components/form/Field';
 import { TimeField } from '../../../components/form/TimeField';
+import { Row } from '../../../components/Row';
 import { getYear } from '../../../domain/dates';
 import {
   changeEndTime,
@@ -18,7 +19,6 @@ import {
 } from '../../../domain/shifts';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
-import { FieldColumn, FieldRow } from './FieldRow';
 import type { EntryFormState } from './useEntryForm';
 
 const DURATION_MINUTES = [6, 12, 24, 36].map(hours => hours * MINUTES_PER_HOUR);
@@ -54,30 +54,24 @@ export function ScheduleFields({ state }: { state: EntryFormState }) {
     setTimes(createShiftTimesFromDuration(startTime, minutes));
   return (
     <>
-      <FieldRow>
-        <FieldColumn width={152}>{dateField}</FieldColumn>
-        <FieldColumn width={194}>
-          <FieldRow>
-            <FieldColumn width={72}>
-              <TimeField
-                label={t('form.start')}
-                value={values.times?.startTime ?? null}
-                onChange={moveStart}
-              />
-            </FieldColumn>
-            <FieldColumn width={112}>
-              <TimeField
-                label={t('form.end')}
-                value={values.times?.endTime ?? null}
-                trailing={
-                  times.endDayOffset > 0 && <Badge tone="info" label={`+${times.endDayOffset}`} />
-                }
-                onChange={endTime => setTimes(changeEndTime(times, endTime))}
-              />
-            </FieldColumn>
-          </FieldRow>
-        </FieldColumn>
-      </FieldRow>
+      <Row minColumnWidth={[152, 194]}>
+        {dateField}
+        <Row minColumnWidth={[72, 112]}>
+          <TimeField
+            label={t('form.start')}
+            value={values.times?.startTime ?? null}
+            onChange={moveStart}
+          />
+          <TimeField
+            label={t('form.end')}
+            value={values.times?.endTime ?? null}
+            trailing={
+              times.endDayOffset > 0 && <Badge tone="info" label={`+${times.endDayOffset}`} />
+            }
+            onChange={endTime => setTimes(changeEndTime(times, endTime))}
+          />
+        </Row>
+      </Row>
       {timesError ? <FieldError message={timesError} /> : null}
       <ChipRow>
         {DURATION_MINUTES.map(duration => (

@@ -12,17 +12,17 @@ import {
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
-import { useAppNavigation } from '../../../navigation/routes';
 import { useLedger } from '../../../store/ledgerStore';
 import type { SeriesScope } from '../components/SeriesScopeSheet';
 import type { EntryFormState } from './useEntryForm';
+import { useReturnToList } from './useReturnToList';
 
 /** Returns the function that saves a valid form and closes it. Until then, leaving asks first. */
 export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Promise<void> {
   const { form, values, draft, source, entry } = state;
   const { t } = useTranslation('entries');
   const { formatDate } = useFormatters();
-  const navigation = useAppNavigation();
+  const returnToList = useReturnToList();
   const ledger = useLedger();
   const saveChanges = useSaveChanges();
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
@@ -69,7 +69,7 @@ export function useSaveEntry(state: EntryFormState): (scope: SeriesScope) => Pro
     isSavingRef.current = isSaved;
     if (isSaved) {
       allowLeaving();
-      navigation.goBack();
+      returnToList(entries[0]);
     }
   };
 }

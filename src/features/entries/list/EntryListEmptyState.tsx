@@ -17,12 +17,6 @@ export function EntryListEmptyState({ list, onAdd }: { list: EntryList; onAdd():
       </EmptyState>
     );
   }
-
-  function clearFilters() {
-    list.setQuery('');
-    list.setFilter({});
-  }
-
   return (
     <EmptyState
       isCompact
@@ -34,7 +28,7 @@ export function EntryListEmptyState({ list, onAdd }: { list: EntryList; onAdd():
       {!list.spansAllMonths && (
         <Button label={t('list.searchAllMonths')} onPress={() => list.setSpansAllMonths(true)} />
       )}
-      <Button variant="outline" label={t('list.clearFilters')} onPress={clearFilters} />
+      <Button variant="outline" label={t('list.clearFilters')} onPress={list.clearFilters} />
     </EmptyState>
   );
 }

@@ -5,18 +5,11 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { Input } from '../../../components/form/Input';
 import { IconButton } from '../../../components/IconButton';
 import { MonthCard } from '../../../components/MonthCard';
-import type { Month } from '../../../domain/types';
 import { spacing } from '../../../theme';
 import { FilterChips } from './FilterChips';
 import type { EntryList } from './useEntryList';
 
-interface EntryListHeaderProps {
-  list: EntryList;
-  month: Month;
-  onMonthChange(month: Month): void;
-}
-
-export function EntryListHeader({ list, month, onMonthChange }: EntryListHeaderProps) {
+export function EntryListHeader({ list }: { list: EntryList }) {
   const { t } = useTranslation(['entries', 'common']);
   const entries = t('common:entryCount', { count: list.count });
   const caption = list.count > 0 ? t('list.caption', { entries }) : entries;
@@ -27,10 +20,10 @@ export function EntryListHeader({ list, month, onMonthChange }: EntryListHeaderP
           <AmountCard title={t('list.allMonths')} cents={list.totalCents} caption={caption} />
         ) : (
           <MonthCard
-            month={month}
+            month={list.month}
             cents={list.totalCents}
             caption={caption}
-            onMonthChange={onMonthChange}
+            onMonthChange={list.setMonth}
           />
         )}
       </View>

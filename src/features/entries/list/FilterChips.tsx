@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { type Option, OptionSheet } from '../../../components/OptionSheet';
@@ -56,7 +56,7 @@ interface FilterChipsProps {
   onChange(filter: ChipFilter): void;
 }
 
-export function FilterChips({ filter, onChange }: FilterChipsProps) {
+export const FilterChips = memo(function FilterChipsView({ filter, onChange }: FilterChipsProps) {
   const { t } = useTranslation(['entries', 'common']);
   const sources = [...useLedger().sources.values()].sort((a, b) => compareNames(a.name, b.name));
   return (
@@ -89,4 +89,4 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
       />
     </ChipRow>
   );
-}
+});

@@ -22,6 +22,8 @@ declare module 'react-native-swipe-list-view' {
 /** About one screen below the list's header. A section is at least three cells. */
 const INITIAL_SECTION_COUNT = 4;
 const INITIAL_CELL_COUNT = 3 * INITIAL_SECTION_COUNT;
+/** With the library's 2 dp, the swipe takes over a tap whose finger moves slightly. */
+const TOUCH_SLOP = 8;
 
 export interface SwipeItem {
   key: string;
@@ -127,6 +129,7 @@ export function SwipeList<Item extends SwipeItem>({
             rightOpenValue={openValue}
             stopRightSwipe={openValue}
             swipeToOpenPercent={25}
+            directionalDistanceChangeThreshold={TOUCH_SLOP}
             style={[
               styles.row,
               index === 0 && styles.firstRow,

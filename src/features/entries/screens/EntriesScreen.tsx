@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { RouteProp } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../../components/FloatingButton';
 import { GuideButton } from '../../../components/GuideButton';
@@ -9,10 +10,9 @@ import { Screen } from '../../../components/Screen';
 import { sumBy } from '../../../domain/collections';
 import { getMonth } from '../../../domain/dates';
 import { getAdjustedOwnShareCents } from '../../../domain/ownShare';
-import type { Month } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
-import { useAppNavigation } from '../../../navigation/routes';
+import { type TabParamList, useAppNavigation } from '../../../navigation/routes';
 import { useLedgerStore } from '../../../store/ledgerStore';
 import { EntryRow } from '../components/EntryRow';
 import { EntryListEmptyState } from '../list/EntryListEmptyState';
@@ -41,15 +41,22 @@ function EntriesGuide() {
   );
 }
 
-export function EntriesScreen() {
+export function EntriesScreen({ route }: { route: RouteProp<TabParamList, 'Entries'> }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const isLedgerReady = useLedgerStore(state => state.status === 'ready');
   const currentMonth = getMonth(useToday());
-  const [chosenMonth, setChosenMonth] = useState<Month | null>(null);
-  const month = chosenMonth ?? currentMonth;
-  const list = useEntryList(month);
+  const list = useEntryList();
+  const { month } = list;
+
+  // The tab stays mounted. Each navigation to it has new `params`, even with the same entry.
+  const revealEntry = useEffectEvent(list.revealEntry);
+  useEffect(() => {
+    if (route.params?.entryId) {
+      revealEntry(route.params.entryId);
+    }
+  }, [route.params]);
 
   function addEntry() {
     navigation.navigate('EntryForm', month === currentMonth ? {} : { serviceDate: `${month}-01` });
@@ -74,7 +81,7 @@ export function EntriesScreen() {
         <SwipeList
           month={month}
           sections={list.sections}
-          header={<EntryListHeader list={list} month={month} onMonthChange={setChosenMonth} />}
+          header={<EntryListHeader list={list} />}
           emptyState={<EntryListEmptyState list={list} onAdd={addEntry} />}
           describeSection={({ key, data }) => ({
             title: formatDate(key, list.spansAllMonths ? 'medium' : 'heading'),
