@@ -118,6 +118,26 @@ describe('editing this and the following', () => {
     );
   });
 
+  test("keeps an entry's typed amount when the edited one only follows the source", () => {
+    const entries = buildSeries();
+    entries[3] = resolveEntry({
+      entry: entries[3],
+      draft: { ...toDraft(entries[3]), grossCents: 777 },
+    });
+    const edited = editFollowing(entries, 0, { serviceDate: '2027-01-30', grossCents: 160000 });
+    expect(getGrosses(edited)).toEqual([160000, 160000, 120000, 777]);
+  });
+
+  test('keeps a monthly series at one entry a month', () => {
+    const entries = buildSeries({}, ['2027-01-05', '2027-02-05', '2027-03-05']);
+    const edited = editFollowing(entries, 0, { serviceDate: '2027-01-30' });
+    expect(edited.map(entry => entry.serviceDate)).toEqual([
+      '2027-01-30',
+      '2027-02-28',
+      '2027-03-30',
+    ]);
+  });
+
   test('moves each entry by the same number of days, with its new value and due date', () => {
     const edited = editFollowing(buildSeries(), 0, {
       serviceDate: '2027-01-30',

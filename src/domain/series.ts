@@ -117,28 +117,49 @@ export function listFollowingEntries(ledger: Ledger, entry: Entry): Entry[] {
     .sort((first, second) => compareStrings(first.serviceDate, second.serviceDate));
 }
 
+/** Moves each of `dates` as `oldDate` moved to `newDate`. Monthly dates stay one a month. */
+function moveDates(
+  dates: CalendarDate[],
+  oldDate: CalendarDate,
+  newDate: CalendarDate,
+): CalendarDate[] {
+  const getMonthCount = (date: CalendarDate) => getMonthsBetween(getMonth(oldDate), getMonth(date));
+  const isMonthly = dates.every(date => date === addMonths(oldDate, getMonthCount(date)));
+  return dates.map(date =>
+    isMonthly
+      ? addMonths(newDate, getMonthCount(date))
+      : addDays(date, getDaysBetween(oldDate, newDate)),
+  );
+}
+
 /** Plans the edit of `entry`, and applies only the fields that it changes to the following ones. */
 export function planSeriesEdit(ledger: Ledger, entry: Entry, draft: EntryDraft): PendingEntry[] {
   const original = toDraft(entry);
   const isChanged = (field: keyof EntryDraft) =>
     JSON.stringify(original[field]) !== JSON.stringify(draft[field]);
+  const hasSourceValue = (item: EntryDraft) =>
+    followsSourceValue(item, getSource(ledger, item.sourceId));
+  const hasSourceDeadline = (item: EntryDraft) =>
+    followsSourceDeadline(item, getSource(ledger, item.sourceId));
+  // A value that only followed its source to a new date or time is not an edit of that value.
+  const isValueEdited = isChanged('grossCents') && ![original, draft].every(hasSourceValue);
+  const isDueDateEdited = isChanged('firstDueDate') && ![original, draft].every(hasSourceDeadline);
   const copiedValues = Object.fromEntries(
     COPIED_FIELDS.filter(isChanged).map(field => [field, draft[field]]),
   );
-  const dayCount = getDaysBetween(entry.serviceDate, draft.serviceDate);
+  const followingEntries = listFollowingEntries(ledger, entry);
+  const oldDates = followingEntries.map(following => following.serviceDate);
+  const newDates = moveDates(oldDates, entry.serviceDate, draft.serviceDate);
 
-  const edits = listFollowingEntries(ledger, entry).map(following => {
+  const edits = followingEntries.map((following, index) => {
     const current = toDraft(following);
-    const serviceDate = addDays(current.serviceDate, dayCount);
+    const serviceDate = newDates[index];
     const merged: EntryDraft = { ...current, ...copiedValues, serviceDate };
     const source = getSource(ledger, merged.sourceId);
-    // The value comes from the edit if it changed one, or else from the entry's own earlier state.
-    const valueBasis = isChanged('grossCents') ? draft : current;
-    const sourceCents = followsSourceValue(valueBasis, getSource(ledger, valueBasis.sourceId))
-      ? getDefaultGrossCents(source, merged)
-      : null;
-    const dueBasis = isChanged('firstDueDate') ? draft : current;
-    const firstDueDate = followsSourceDeadline(dueBasis, getSource(ledger, dueBasis.sourceId))
+    const valueBasis = isValueEdited ? draft : current;
+    const sourceCents = hasSourceValue(valueBasis) ? getDefaultGrossCents(source, merged) : null;
+    const dueBasis = isDueDateEdited ? draft : current;
+    const firstDueDate = hasSourceDeadline(dueBasis)
       ? getFirstDueDate(source, serviceDate)
       : moveDueDate(dueBasis, source, serviceDate);
     const payouts = isChanged('payouts') ? draft.payouts.map(createPayout) : current.payouts;

@@ -33,6 +33,7 @@ export const common = {
   previousYear: 'Previous year',
   nextYear: 'Next year',
   somethingWentWrong: 'Something went wrong',
+  changeRefused: 'This change was not synced',
   saveFailed: "Couldn't save on this phone. Check its free space and try again.",
   addEntry: 'Add entry',
   scanSchedule: 'Scan schedule',

@@ -10,7 +10,6 @@ export const entries = {
   installmentPosition: 'Installment {{number}} of {{total}}',
   percentOfGross: '{{percent}}% of the gross',
   paidOn: 'Paid on {{date}}',
-  refused: 'This change was not synced',
   status: {
     dueOn: 'Due {{date}}',
     dueToday: 'Due today',

@@ -35,6 +35,7 @@ export const common: typeof english = {
   previousYear: 'Ano anterior',
   nextYear: 'Próximo ano',
   somethingWentWrong: 'Algo deu errado',
+  changeRefused: 'Esta alteração não foi sincronizada',
   saveFailed: 'Não foi possível salvar neste celular. Confira o espaço livre e tente de novo.',
   addEntry: 'Novo lançamento',
   scanSchedule: 'Ler escala',

@@ -12,7 +12,6 @@ export const entries: typeof english = {
   installmentPosition: 'Parcela {{number}} de {{total}}',
   percentOfGross: '{{percent}}% do bruto',
   paidOn: 'Pago em {{date}}',
-  refused: 'Esta alteração não foi sincronizada',
   status: {
     dueOn: 'Vence {{date}}',
     dueToday: 'Vence hoje',

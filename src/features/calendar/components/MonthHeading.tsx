@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { MonthSheet } from '../../../components/MonthSheet';
+import { useMonthSteps } from '../../../components/periodSteps';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { CalendarMonth } from '../../../domain/calendarMonth';
-import { addMonthsToMonth } from '../../../domain/dates';
 import type { Month } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { MIN_TOUCH_SIZE } from '../../../theme';
@@ -21,14 +21,11 @@ export function MonthHeading({ month, summary, onMonthChange }: MonthHeadingProp
   const { t } = useTranslation();
   const { formatDuration, formatMonth } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { previous, next } = useMonthSteps(month, onMonthChange);
   const { shiftCount, shiftMinutes } = summary;
   return (
     <View style={styles.row}>
-      <IconButton
-        icon="chevron-left"
-        label={t('previousMonth')}
-        onPress={() => onMonthChange(addMonthsToMonth(month, -1))}
-      />
+      <IconButton icon="chevron-left" {...previous} />
       <Touchable testID="calendar-month" style={styles.title} onPress={() => setIsPickerOpen(true)}>
         <Text variant="heading" align="center">
           {formatMonth(month)}
@@ -38,11 +35,7 @@ export function MonthHeading({ month, summary, onMonthChange }: MonthHeadingProp
           {shiftMinutes > 0 && ` · ${formatDuration(shiftMinutes)}`}
         </Text>
       </Touchable>
-      <IconButton
-        icon="chevron-right"
-        label={t('nextMonth')}
-        onPress={() => onMonthChange(addMonthsToMonth(month, 1))}
-      />
+      <IconButton icon="chevron-right" {...next} />
       {isPickerOpen && (
         <MonthSheet month={month} onSelect={onMonthChange} onClose={() => setIsPickerOpen(false)} />
       )}

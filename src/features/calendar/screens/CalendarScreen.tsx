@@ -7,7 +7,7 @@ import { FloatingButton } from '../../../components/FloatingButton';
 import { LedgerGate } from '../../../components/LedgerGate';
 import { Screen } from '../../../components/Screen';
 import { getInitialDate, summarizeCalendarMonth } from '../../../domain/calendarMonth';
-import { addMonthsToMonth, getMonth } from '../../../domain/dates';
+import { addMonthsToMonth, getMonth, isValidMonth } from '../../../domain/dates';
 import type { CalendarDate, Month } from '../../../domain/types';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useToday } from '../../../hooks/useToday';
@@ -41,7 +41,9 @@ export function CalendarScreen({ route }: { route: RouteProp<TabParamList, 'Cale
   }, [route.params]);
 
   function showMonth(nextMonth: Month) {
-    setPickedDate(getInitialDate(ledger, nextMonth, today));
+    if (isValidMonth(nextMonth)) {
+      setPickedDate(getInitialDate(ledger, nextMonth, today));
+    }
   }
 
   function addEntry(serviceDate: CalendarDate) {

@@ -6,6 +6,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { FormError } from '../../../components/form/FormError';
 import { TextField } from '../../../components/form/TextField';
 import { Header } from '../../../components/Header';
+import { RefusalBanner } from '../../../components/RefusalBanner';
 import { Screen } from '../../../components/Screen';
 import { TotalFooter } from '../../../components/TotalFooter';
 import { resolvePayouts } from '../../../domain/entryDraft';
@@ -14,7 +15,6 @@ import { listFollowingEntries } from '../../../domain/series';
 import { ENTRY_TYPES } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLedger } from '../../../store/ledgerStore';
-import { RefusalBanner } from '../components/RefusalBanner';
 import { SeriesScopeSheet } from '../components/SeriesScopeSheet';
 import type { EntryFormParams } from '../routes';
 import { GrossField } from './GrossField';
@@ -78,7 +78,7 @@ export function EntryForm({ params }: { params: EntryFormParams }) {
         </>
       }
     >
-      {entry && <RefusalBanner entryId={entry.id} />}
+      {entry && <RefusalBanner recordId={entry.id} />}
       <ChipRow>
         {ENTRY_TYPES.map(type => (
           <Chip

@@ -5,13 +5,13 @@ import { Card, ListCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
+import { RefusalBanner } from '../../../components/RefusalBanner';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { countReceivedInstallments } from '../../../domain/status';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes';
 import { useLedger } from '../../../store/ledgerStore';
-import { RefusalBanner } from '../components/RefusalBanner';
 import { EntryActions } from '../detail/EntryActions';
 import { EntrySummary } from '../detail/EntrySummary';
 import { InstallmentRow } from '../detail/InstallmentRow';
@@ -62,7 +62,7 @@ export function EntryDetailScreen({ route }: ScreenProps<'EntryDetail'>) {
         />
       }
     >
-      <RefusalBanner entryId={entry.id} />
+      <RefusalBanner recordId={entry.id} />
       <EntrySummary entry={entry} />
       <Section
         title={t('installments')}

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
-import { RefusalBanner } from '../../entries/components/RefusalBanner';
+import { RefusalBanner } from '../../../components/RefusalBanner';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { hasSourceEntries } from '../../../domain/sources';
@@ -55,7 +55,7 @@ function SourceDetail({ source, year }: { source: Source; year?: number }) {
   );
   return (
     <Screen header={<Header title={source.name} actions={editButton} />}>
-      <RefusalBanner entryId={source.id} />
+      <RefusalBanner recordId={source.id} />
       {source.archived && (
         <>
           <Banner

@@ -8,7 +8,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { Header } from '../../../components/Header';
-import { RefusalBanner } from '../../entries/components/RefusalBanner';
+import { RefusalBanner } from '../../../components/RefusalBanner';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { createSource } from '../../../domain/sources';
@@ -62,7 +62,7 @@ export function SourceFormScreen({ route }: ScreenProps<'SourceForm'>) {
       }
     >
       <FormProvider {...form}>
-        <RefusalBanner entryId={source.id} />
+        <RefusalBanner recordId={source.id} />
         <TextField
           control={form.control}
           name="name"
