@@ -28,7 +28,6 @@ def upgrade() -> None:
         sa.Column("display_name", sa.String(length=80), nullable=True),
         sa.Column("cpf", sa.Text(), nullable=True),
         sa.Column("referral_code", sa.String(length=8), nullable=False),
-        sa.Column("referrer_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column(
             "created_at",
@@ -37,14 +36,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.CheckConstraint("cpf ~ '^[0-9]{11}$'", name=op.f("ck_users_cpf")),
-        sa.ForeignKeyConstraint(
-            ["referrer_id"], ["users.id"], name=op.f("fk_users_users"), ondelete="SET NULL"
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
-    op.create_index(op.f("ix_users_referrer_id"), "users", ["referrer_id"], unique=False)
     op.create_table(
         "applied_operations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -423,6 +418,5 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_table("password_reset_codes")
     op.drop_table("applied_operations")
-    op.drop_index(op.f("ix_users_referrer_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("deleted_users")

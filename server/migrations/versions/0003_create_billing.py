@@ -66,29 +66,8 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_referrals_referrer_id"), "referrals", ["referrer_id"])
 
-    op.execute(
-        "INSERT INTO subscription_states (user_id, status, trial_ends_at, expires_at) "
-        "SELECT id, 'trial', created_at + interval '30 days', created_at + interval '30 days' "
-        "FROM users"
-    )
-    op.execute(
-        "INSERT INTO referrals (id, referrer_id, referee_id, created_at, qualified) "
-        "SELECT gen_random_uuid(), referrer_id, id, created_at, false "
-        "FROM users WHERE referrer_id IS NOT NULL"
-    )
-    op.drop_column("users", "referrer_id")
-
 
 def downgrade() -> None:
-    op.add_column("users", sa.Column("referrer_id", sa.Uuid(), nullable=True))
-    op.create_foreign_key(
-        op.f("fk_users_users"), "users", "users", ["referrer_id"], ["id"], ondelete="SET NULL"
-    )
-    op.create_index(op.f("ix_users_referrer_id"), "users", ["referrer_id"])
-    op.execute(
-        "UPDATE users SET referrer_id = referrals.referrer_id "
-        "FROM referrals WHERE referrals.referee_id = users.id"
-    )
     op.drop_table("referrals")
     op.drop_table("applied_billing_events")
     op.drop_table("subscription_states")
