@@ -9,15 +9,16 @@ import { useSession } from '../sync/SessionProvider';
 import { getCachedSubscription } from './useSubscription';
 
 interface SaveOptions {
-  /** The toast shown after saving. */
-  message: string;
+  /** The toast shown after saving. Omit it when the screen confirms the save itself. */
+  message?: string;
+  /** Adds Undo to the toast. */
   canUndo?: boolean;
   /** Makes the server accept or refuse the changes together. */
   isAtomic?: boolean;
 }
 
 /** Resolves to whether the changes are stored on the device. On failure the user has been told. */
-export type SaveChanges = (changes: LedgerChange[], options: SaveOptions) => Promise<boolean>;
+export type SaveChanges = (changes: LedgerChange[], options?: SaveOptions) => Promise<boolean>;
 
 /** The one way for a screen to write to the ledger. When read-only, it opens Subscription instead. */
 export function useSaveChanges(): SaveChanges {
@@ -46,7 +47,7 @@ export function useSaveChanges(): SaveChanges {
   );
 
   return useCallback(
-    (changes, { message, canUndo, isAtomic }) =>
+    (changes, { message, canUndo, isAtomic } = {}) =>
       runWrite(async () => {
         const { undo } = await saveChanges(changes, { isAtomic });
         const undoAction = {
@@ -54,7 +55,9 @@ export function useSaveChanges(): SaveChanges {
           onPress: () => runWrite(() => undo().then(() => showToast({ message: t('undone') }))),
         };
         haptics.trigger('success');
-        showToast({ message, action: canUndo ? undoAction : undefined });
+        if (message) {
+          showToast({ message, action: canUndo ? undoAction : undefined });
+        }
       }),
     [t, haptics, saveChanges, runWrite],
   );

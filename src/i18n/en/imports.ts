@@ -133,7 +133,6 @@ export const imports = {
   result: {
     title_one: '{{count}} entry imported',
     title_other: '{{count}} entries imported',
-    saved: 'Spreadsheet imported',
     sending: 'Saved on this phone. You can leave while it is sent to your account.',
     sent: 'Everything is saved in your account.',
     refused: 'Saved on this phone. Some changes need your attention before they can be sent.',

@@ -136,7 +136,6 @@ export const imports: typeof english = {
   result: {
     title_one: '{{count}} lançamento importado',
     title_other: '{{count}} lançamentos importados',
-    saved: 'Planilha importada',
     sending: 'Salvo neste celular. Você pode sair enquanto enviamos para a sua conta.',
     sent: 'Está tudo salvo na sua conta.',
     refused: 'Salvo neste celular. Algumas alterações precisam da sua atenção antes do envio.',

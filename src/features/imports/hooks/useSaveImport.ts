@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { hideToast } from '../../../components/Toast';
 import { createImportedEntry, type PlannedEntry } from '../../../domain/importPlan';
 import type { LedgerChange } from '../../../domain/types';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
@@ -28,7 +26,6 @@ function waitForFrame(): Promise<unknown> {
 }
 
 export function useSaveImport(): ImportSaver {
-  const { t } = useTranslation('imports');
   const saveChanges = useSaveChanges();
   const [progress, setProgress] = useState<number | null>(null);
 
@@ -43,14 +40,9 @@ export function useSaveImport(): ImportSaver {
     }
     const undoChanges = invertChanges(changes, useLedgerStore.getState().ledger);
     // One write, so that an interrupted import leaves nothing behind.
-    const isSaved = await saveChanges(changes, { message: t('result.saved') });
+    const isSaved = await saveChanges(changes);
     setProgress(null);
-    if (!isSaved) {
-      return null;
-    }
-    // The result step says the same, and the toast would cover its buttons.
-    hideToast();
-    return { entryCount: entries.length, undoChanges };
+    return isSaved ? { entryCount: entries.length, undoChanges } : null;
   }
 
   return { progress, saveImport };
