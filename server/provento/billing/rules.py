@@ -51,7 +51,7 @@ def apply_discount(price_cents: int, discount_percent: int) -> int:
 
 def update_state(state: SubscriptionState, event: BillingEvent) -> None:
     state.last_event_at = event.occurred_at
-    if event.type in ("activated", "refunded"):
+    if event.type == "refunded":
         state.refund_requested_at = None
     match event:
         case ChargeEvent():
@@ -65,6 +65,9 @@ def update_state(state: SubscriptionState, event: BillingEvent) -> None:
             state.renews_at = None
             state.expires_at = min(state.expires_at, event.occurred_at)
         case TrialEvent():
+            if state.status == "refunded":
+                # Otherwise the refund window of the refunded charge would reopen.
+                state.first_charge_at = None
             state.status = "trial"
             state.renews_at = None
             state.trial_ends_at = state.expires_at = event.trial_ends_at

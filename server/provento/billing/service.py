@@ -59,4 +59,5 @@ async def record_refund_request(database: AsyncSession, user_id: UUID) -> None:
     if not rules.is_refundable(state, now):
         raise ApiError(409, "refund_unavailable", "refundDeadline is null or has passed.")
     state.refund_requested_at = now
-    logger.info("refund_requested")
+    # Deleting the account deletes the request, and the operator still owes the refund.
+    logger.info("refund_requested", user_id=str(user_id))

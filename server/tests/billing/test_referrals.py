@@ -47,6 +47,7 @@ async def test_each_subscriber_earns_10_percent_up_to_50(
         (["activated", "expired"], 10),
         (["activated", "expired", "activated"], 10),
         (["activated", "refunded"], 0),
+        (["activated", "refunded", "activated"], 10),
     ],
 )
 async def test_a_referral_counts_once_until_a_refund_revokes_it(

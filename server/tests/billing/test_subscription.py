@@ -102,3 +102,22 @@ async def test_a_confirmed_refund_closes_the_request_and_the_window(client, acco
 
     expected = {"status": "refunded", "refundRequestedAt": None, "refundDeadline": None}
     assert (await get_subscription(client)).items() >= expected.items()
+
+
+@pytest.mark.parametrize("event_type", ["activated", "renewed", "expired"])
+async def test_a_refund_request_stays_open_until_the_refund(client, account, provider, event_type):
+    await provider.send_event(account, "activated")
+    await client.post("/billing/refund-request")
+
+    await provider.send_event(account, event_type)
+
+    assert (await get_subscription(client))["refundRequestedAt"] is not None
+
+
+async def test_a_trial_after_a_refund_offers_no_second_refund(client, account, provider):
+    await provider.send_event(account, "activated")
+    await provider.send_event(account, "refunded")
+
+    await provider.send_event(account, "trial_granted", trialEndsAt=format_relative_time(days=7))
+
+    assert get_error(await client.post("/billing/refund-request")) == (409, "refund_unavailable")
