@@ -14,6 +14,7 @@ const EVENT_FACTORIES: Record<string, () => EventContent> = {
   'Charged today': () => createActivation(0),
   'Charged 14 days ago': () => createActivation(14),
   'Charged 15 days ago': () => createActivation(15),
+  'Renewal 1 day late': () => createActivation(31),
   Expired: () => ({ type: 'expired' }),
   Refunded: () => ({ type: 'refunded' }),
 };

@@ -5,6 +5,7 @@ import {
   getStatus,
   getTrialDaysLeft,
   isReadOnly,
+  isRenewalPending,
   isTrialEnding,
 } from './subscription';
 
@@ -43,6 +44,13 @@ test('a trial is ending in its last five days', () => {
 
 test("a subscriber's trial is not ending", () => {
   expect(isTrialEnding({ ...TRIAL, status: 'active' }, getTimeAfter(28))).toBe(false);
+});
+
+test('a renewal is pending from its date until the expiry', () => {
+  const renewsAt = new Date(getTimeAfter(27)).toISOString();
+  const subscription = { ...TRIAL, status: 'active', renewsAt };
+  const times = [getTimeAfter(27) - 1, getTimeAfter(27), getTimeAfter(30) - 1, getTimeAfter(30)];
+  expect(times.map(now => isRenewalPending(subscription, now))).toEqual([false, true, true, false]);
 });
 
 describe('a refund', () => {

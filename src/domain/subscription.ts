@@ -47,6 +47,13 @@ export function isTrialEnding(subscription: Subscription, now: Timestamp): boole
   return getStatus(subscription, now) === 'trial' && remainingMs <= TRIAL_REMINDER_MS;
 }
 
+/** True in the grace period, from the renewal date until the charge or the expiry. */
+export function isRenewalPending(subscription: Subscription, now: Timestamp): boolean {
+  const { renewsAt } = subscription;
+  const isDue = renewsAt !== null && now >= Date.parse(renewsAt);
+  return isDue && getStatus(subscription, now) === 'active';
+}
+
 export function canRequestRefund(
   { refundDeadline, refundRequestedAt }: Subscription,
   now: Timestamp,

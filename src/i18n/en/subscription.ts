@@ -11,6 +11,7 @@ export const subscription = {
   dates: {
     trial: 'Ends on {{date}}',
     active: 'Renews on {{date}}',
+    renewalPending: 'Renewal not confirmed yet. You can edit until {{date}}.',
     expired: 'Read-only since {{date}}',
     refunded: 'Read-only since {{date}}',
   },

@@ -13,6 +13,7 @@ export const subscription: typeof english = {
   dates: {
     trial: 'Termina em {{date}}',
     active: 'Renova em {{date}}',
+    renewalPending: 'Renovação ainda não confirmada. Você pode lançar até {{date}}.',
     expired: 'Somente leitura desde {{date}}',
     refunded: 'Somente leitura desde {{date}}',
   },

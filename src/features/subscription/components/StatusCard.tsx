@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import {
   getStatus,
   getTrialDaysLeft,
+  isRenewalPending,
   TRIAL_DAYS,
   type Subscription,
 } from '../../../domain/subscription';
@@ -28,8 +29,9 @@ export function StatusCard({ subscription, now }: { subscription: Subscription; 
   const hasTrialEnded = status === 'expired' && subscription.firstChargeAt === null;
   const daysLeft = getTrialDaysLeft(subscription, now);
   const daysLeftText = t('trialDaysLeft', { count: daysLeft });
+  const dateKey = isRenewalPending(subscription, now) ? 'renewalPending' : status;
   const date = formatLocalDate(
-    (status === 'active' && subscription.renewsAt) || subscription.expiresAt,
+    (dateKey === 'active' && subscription.renewsAt) || subscription.expiresAt,
   );
 
   return (
@@ -41,7 +43,7 @@ export function StatusCard({ subscription, now }: { subscription: Subscription; 
             {hasTrialEnded ? t('trialEnded') : t(`statuses.${status}`)}
           </Text>
           <Text variant="label" weight="regular" color="textSecondary">
-            {t(`dates.${status}`, { date })}
+            {t(`dates.${dateKey}`, { date })}
           </Text>
         </View>
       </View>
