@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from datetime import date
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from provento.scans.layout.column_headers import ColumnHeaders, select_header_rows
 from provento.scans.layout.date_labels import (
@@ -20,11 +20,13 @@ from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, group_by_row
 from provento.scans.notation.dates import parse_date, parse_weekday
 from provento.scans.page import Axis, Span
 
+MIN_RULED_DATE_FRACTION = 0.75
+
 _CONTENT_KINDS = (Kind.NAME, Kind.INSTITUTION, Kind.AMOUNT, Kind.MARK, *PERIOD_KINDS)
 
 
 def split_by_date_rows(sheet: Sheet, reference_date: date) -> list[Day]:
-    columns = _group_date_columns(_find_date_tokens(sheet), sheet)
+    columns = _group_date_columns(_select_table_dates(_find_date_tokens(sheet), sheet), sheet)
     lefts = [min(token.box.x.start for token in column) for column in columns]
     # Of tables side by side, each extends to the dates of the next.
     edges = [float("-inf"), *lefts[1:], float("inf")]
@@ -49,6 +51,18 @@ def _find_date_tokens(sheet: Sheet) -> list[Token]:
     return [token for token in sheet.tokens if token in found or token in dates]
 
 
+def _select_table_dates(dates: list[Token], sheet: Sheet) -> list[Token]:
+    """Where the dates are in a ruled table, drop those of the notes and signatures around it."""
+    ruled = [token for token in dates if sheet.rules.find_cell_y(token.box).length < float("inf")]
+    is_ruled = len(ruled) >= MIN_RULED_DATE_FRACTION * len(dates)
+    # The first and last rows may lack an outer rule, but are then aligned with the others.
+    return [
+        token
+        for token in dates
+        if not is_ruled or token in ruled or any(_is_aligned(token, other) for other in ruled)
+    ]
+
+
 def _select_row_dates(row: Row, sheet: Sheet) -> Row:
     """Return the full dates of `row`, and the day numbers that their context marks as dates."""
     is_timestamp = select_tokens(row, Kind.TIME) and not select_tokens(row, *_CONTENT_KINDS)
@@ -63,17 +77,13 @@ def _select_row_dates(row: Row, sheet: Sheet) -> Row:
         day
         for day in days
         if _find_weekday(day, row)
-        or re.search(r"(?i)\bdias?\b|\d, ?\d+(,| e )", _get_cell_text(day, sheet))
+        or re.search(r"(?i)\bdias?\b|\d, ?\d+(,| e )", sheet.get_cell_text(day))
     ]
 
 
 def _is_listed_before(day: Token, full_date: Token, sheet: Sheet) -> bool:
     pattern = rf"{re.escape(day.text)}(?:,| e) "
-    return day.shares_cell(full_date) and bool(re.search(pattern, _get_cell_text(day, sheet)))
-
-
-def _get_cell_text(token: Token, sheet: Sheet) -> str:
-    return sheet.cells[token.row_index][token.cell_index].text
+    return day.shares_cell(full_date) and bool(re.search(pattern, sheet.get_cell_text(day)))
 
 
 def _find_weekday(token: Token, row: Row) -> Token | None:
@@ -151,9 +161,26 @@ def _split_table(column: Row, extent: Span, sheet: Sheet, reference_date: date) 
         tokens = [token for token in items if spans[label.box].contains(token.box.y.center)]
         line = lines_by_box.get(label.box, [])
         row_index = (line or tokens or column)[0].row_index
-        listed = [label.date, *(dates[token] for token in line[1:] if token in dates)]
-        days += [Day(day, tokens, headers, row_index) for day in listed]
+        days.append(Day(label.date, _select_own_tokens(0, line, tokens), headers, row_index))
+        days += [
+            Day(dates[token], _select_own_tokens(index, line, tokens), headers, row_index)
+            for index, token in enumerate(line[1:], 1)
+            if token in dates
+        ]
     return days
+
+
+def _select_own_tokens(date_index: int, line: Row, tokens: list[Token]) -> list[Token]:
+    """In "05/03 SD, 09/03 SN", drop from `tokens` the periods of the other dates of `line`."""
+    if len(line) < 2:
+        return tokens
+    periods = [t for t in select_tokens(tokens, *PERIOD_KINDS) if t.shares_cell(line[0])]
+    cell = sorted([*line, *periods], key=lambda token: token.box.x.start)
+    runs = [list(run) for _, run in groupby(cell, key=lambda token: token in line)]
+    index = next(index for index, run in enumerate(runs) if line[date_index] in run)
+    own_index = index + 1 if cell[0] in line else index - 1
+    own = runs[own_index] if own_index < len(runs) else []
+    return [token for token in tokens if token not in periods or token in own]
 
 
 def _resolve_column(column: Row, sheet: Sheet, reference_date: date) -> dict[Token, date]:

@@ -28,6 +28,9 @@ class Sheet:
     def tokens(self) -> list[Token]:
         return [token for row in self.rows for token in row]
 
+    def get_cell_text(self, token: Token) -> str:
+        return self.cells[token.row_index][token.cell_index].text
+
 
 def build_sheet(pages: Sequence[Page]) -> Sheet:
     page = stack_pages(pages)

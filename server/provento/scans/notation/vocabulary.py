@@ -6,15 +6,21 @@ from provento.scans.notation.text import WORD_END, WORD_START, match_words
 
 TITLE_PATTERN = match_words("dra?|drº|doutora?|prof[aº]?|enf[aº]?|sra?") + r"(?:\(a\))?\.?"
 SCHEDULE_PATTERN = match_words("escalas?|planto(?:es|nistas?)|plantao|turnos?|agenda")
-PERSONAL_HEADING_PATTERN = match_words("meus?|minhas?|seus|suas?|teus|individual|pessoal")
+FIRST_PERSON_PATTERN = match_words("meus?|minhas?")
+# On its own, "pessoal" greets the team or names the personnel department.
+PERSONAL_HEADING_PATTERN = match_words(
+    f"{FIRST_PERSON_PATTERN}|seus|suas?|teus|individual|(?:escala|agenda) pessoal"
+)
+VACANCY_PATTERN = match_words("vag[oa]|descoberto|disponivel|em aberto|a definir")
 SOURCE_COLUMN_PATTERN = match_words("local|hospital|unidade|institui[cç]ao|onde|estabelecimento")
-PERSON_COLUMN_PATTERN = match_words("nomes?|medic[oa]s?|plantonistas?|profissiona(?:l|is)")
+PERSON_COLUMN_PATTERN = match_words("nomes?|medic[oa]s?|plantonistas?|profissiona(?:l|is)|crm")
 
 # The rest of a cell after one of these words holds dates and names that are not shifts.
 REMARK_PATTERN = (
     rf"{WORD_START}(?:atualiza|emissao|emitid|gerad[oa]|impress|publicad|revis[aã]|versao|elaborad"
     r"|editad|enviad|coordena|responsavel|diretor|chefe|chefia|assinatura|obs\b|observa|legenda"
-    r"|total|pagamento|pagina|cnpj|trocas?\b|duvidas).*"
+    r"|total|pagamento|pagina|cnpj|trocas?\b|duvidas|reuniao|aniversari|treinamento"
+    r"|cobrindo|no lugar d|substituindo|escala de (?:ferias|folgas?)).*"
 )
 
 MAJOR_INSTITUTION_PATTERN = (
@@ -40,6 +46,7 @@ INSTITUTION_PATTERN = (
 NUMBERED_LABEL_PATTERN = (
     rf"{WORD_START}(?:crm\W*(?:[a-z]{{2}}\W*)?\d[\d.]*|(?:plantonista|medico|clinico|sala|uti"
     r"|consultorio|posto|equipe|box|semana|ala) ?0?\d(?![\d:h/-])|r[1-5]\b)"
+    r"|(?<!\d)[1-6][ºa] (?:semana|quinzena|fds|(?:fim|final) de semana|turno|andar|plantonista)"
 )
 SECTOR_PATTERN = match_words(
     r"uti|cti|uco|triagem|sala(?: \w+)?|consultorios?|emergencia|urgencia|enfermarias?|porta"
@@ -50,14 +57,15 @@ SECTOR_PATTERN = match_words(
 )
 LABEL_PATTERN = "|".join(
     (
-        SCHEDULE_PATTERN,
         PERSONAL_HEADING_PATTERN,
+        SCHEDULE_PATTERN,
+        VACANCY_PATTERN,
         SOURCE_COLUMN_PATTERN,
         PERSON_COLUMN_PATTERN,
         SECTOR_PATTERN,
         match_words(
             r"datas?|dia|sem|semana|mes|ano|horarios?|horas?|periodo|entrada|saida|inicio|fim"
-            r"|termino|valor|setor|equipe|fun[cç]ao|cargo|vinculo|especialidade|matricula|ch|vag[oa]"
+            r"|termino|valor|setor|equipe|fun[cç]ao|cargo|vinculo|especialidade|matricula|ch|pessoal"
             r"|feriado|residente|confirmado|reais|crm|carga|posto|servidor|clt|pj"
         ),
         # After a word or an initial, "Dias" is a surname.

@@ -2,7 +2,8 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from datetime import date
+from dataclasses import replace
+from datetime import date, timedelta
 
 from provento.scans.layout.date_columns import split_by_date_columns
 from provento.scans.layout.date_rows import split_by_date_rows
@@ -16,8 +17,10 @@ from provento.scans.shifts.assignment import Assignment
 from provento.scans.shifts.headings import Headings
 from provento.scans.shifts.periods import combine_periods, find_period_tokens
 from provento.scans.shifts.personal_lists import is_personal_list, list_personal_assignments
+from provento.scans.shifts.sections import split_by_physician
 
 MIN_SHIFT_MINUTES = 5 * 60
+MAX_SPREAD = timedelta(days=366)
 
 
 def list_assignments(pages: Sequence[Page], reference_date: date) -> list[Assignment]:
@@ -30,14 +33,39 @@ def list_assignments(pages: Sequence[Page], reference_date: date) -> list[Assign
     name_count = sum(len(select_tokens(day.tokens, Kind.NAME)) for day in days)
     if len({assignment.name for assignment in coded}) > 1 and len(coded) > name_count:
         assignments = coded
+    elif sections := split_by_physician(days, headings, sheet):
+        assignments = [
+            assignment
+            for name, section_days in sections
+            for assignment in list_personal_assignments(section_days, name, headings, sheet)
+        ]
     elif is_personal_list(days, headings):
-        assignments = list_personal_assignments(days, headings, sheet)
+        assignments = _list_personal(days, headings, sheet)
     else:
         assignments = [item for day in days for item in _list_named(day, headings, sheet)]
         # Where a roster gives periods, text without one is a note that strayed into the table.
         timed = [assignment for assignment in assignments if assignment.hours]
         assignments = timed if len(timed) > len(assignments) / 2 else assignments
-    return assignments if _is_work_schedule(assignments, sheet) else []
+    return _drop_outliers(assignments) if _is_work_schedule(assignments, sheet) else []
+
+
+def _list_personal(days: list[Day], headings: Headings, sheet: Sheet) -> list[Assignment]:
+    """A small team's roster can pass for a list of hospitals, so both readings are returned."""
+    owner_name = headings.find_owner_name()
+    personal = list_personal_assignments(days, owner_name, headings, sheet)
+    if owner_name:
+        return personal
+    lines = [
+        replace(day, tokens=[token for token in day.tokens if token.row_index == day.row_index])
+        for day in days
+    ]
+    return personal + [item for line in lines for item in _list_named(line, headings, sheet)]
+
+
+def _drop_outliers(assignments: list[Assignment]) -> list[Assignment]:
+    """Drop dates far from the rest, such as the admission dates of a staff list."""
+    dates = sorted(assignment.date for assignment in assignments)
+    return [item for item in assignments if abs(item.date - dates[len(dates) // 2]) <= MAX_SPREAD]
 
 
 def _is_work_schedule(assignments: list[Assignment], sheet: Sheet) -> bool:
@@ -45,8 +73,8 @@ def _is_work_schedule(assignments: list[Assignment], sheet: Sheet) -> bool:
     labels = select_tokens(sheet.tokens, Kind.LABEL)
     if any(re.fullmatch(vocabulary.SCHEDULE_PATTERN, label.folded) for label in labels):
         return True
-    periods = [assignment.hours for assignment in assignments if assignment.hours]
-    shift_count = sum(end - start >= MIN_SHIFT_MINUTES for start, end in periods)
+    periods = {(item.date, item.hours) for item in assignments if item.hours}
+    shift_count = sum(end - start >= MIN_SHIFT_MINUTES for _, (start, end) in periods)
     return shift_count >= (1 if select_tokens(sheet.tokens, Kind.INSTITUTION) else 2)
 
 
@@ -54,6 +82,8 @@ def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignme
     """Read cells that hold names, under a date and a period."""
     for name in select_tokens(day.tokens, Kind.NAME):
         row = [token for token in day.tokens if token.row_index == name.row_index]
+        if _is_replaced(name, row, sheet):
+            continue
         institutions = select_tokens(row, Kind.INSTITUTION) or day.headers.find_headers(
             name, Kind.INSTITUTION
         )
@@ -65,6 +95,18 @@ def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignme
         for hours in combine_periods(periods):
             yield Assignment(name.text, day.date, hours, source_text, value_cents)
             value_cents = None
+
+
+def _is_replaced(name: Token, row: list[Token], sheet: Sheet) -> bool:
+    """Tell whether an arrow passes the shift to another name, as in "Ana -> Rui"."""
+    others = [other for other in select_tokens(row, Kind.NAME) if other.shares_cell(name)]
+    return any(
+        re.search(
+            rf"{re.escape(name.text)} ?(?:[-=]?>|→) ?{re.escape(other.text)}",
+            sheet.get_cell_text(name),
+        )
+        for other in others
+    )
 
 
 def _list_coded(day: Day, headings: Headings) -> Iterator[Assignment]:

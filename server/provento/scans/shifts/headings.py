@@ -1,13 +1,16 @@
 """What the text around a table says: its hospital, and whose schedule it is."""
 
 import re
+from itertools import pairwise
 
 from provento.scans.layout.days import Day
 from provento.scans.layout.sheet import Sheet
-from provento.scans.layout.tokens import Kind, Token, has_title, select_tokens
+from provento.scans.layout.tokens import Kind, Token, group_by_row, has_title, select_tokens
 from provento.scans.notation import vocabulary
 
 MAX_OWNER_ROW_DISTANCE = 4
+
+_DATE_COLUMN_PATTERN = r"^(?:data|dia)$"
 
 
 class Headings:
@@ -36,6 +39,16 @@ class Headings:
         """Tell whether a label above the first date matches `pattern`."""
         return any(re.search(pattern, t.folded) for t in select_tokens(self._above, Kind.LABEL))
 
+    def has_column(self, pattern: str) -> bool:
+        """Tell whether a label that matches `pattern` heads a column, unlike "Local: UPA Sul"."""
+        rows = group_by_row(select_tokens(self._above, Kind.LABEL))
+        return any(
+            re.search(pattern, label.folded)
+            for row in rows
+            if any(re.search(_DATE_COLUMN_PATTERN, label.folded) for label in row)
+            for label in row
+        )
+
     def find_source_text(self, day: Day) -> str:
         """Return the institution that heads `day`; a hospital outranks its own departments."""
         above = [token for token in self._institutions if token.row_index < day.row_index]
@@ -45,8 +58,12 @@ class Headings:
         return next((t.text for t in (*above[-1:], *self._institutions, *self._find_title())), "")
 
     def find_owner_name(self) -> str | None:
-        """Return the titled name that heads a personal table, as opposed to a chat's contact."""
-        if not self.mentions(r"^(?:data|dia)$"):
+        """Return the name that heads a personal list, as opposed to a chat's contact."""
+        for label, name in pairwise(self._above):
+            is_field = label.row_index == name.row_index and name.kind is Kind.NAME
+            if is_field and re.fullmatch(vocabulary.PERSON_COLUMN_PATTERN, label.folded):
+                return name.text
+        if not self.mentions(_DATE_COLUMN_PATTERN):
             return None
         return next(
             (

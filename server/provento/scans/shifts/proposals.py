@@ -16,9 +16,11 @@ MAX_CANDIDATE_COUNT = 200
 def propose_shifts(assignments: Sequence[Assignment], user_name: str) -> list[ProposedShift]:
     """Return the shifts of `user_name` in order, with the adjacent periods of a day merged."""
     spellings = match_names(user_name, (item.name for item in assignments if item.name))
+    # Shifts without a name are the user's only on a schedule that never names the user.
+    names: set[str | None] = {*spellings} or {None}
     groups: dict[tuple[date, str], list[Assignment]] = defaultdict(list)
     for assignment in dict.fromkeys(assignments):
-        if assignment.name is None or assignment.name in spellings:
+        if assignment.name in names:
             groups[assignment.date, assignment.source_text].append(assignment)
     proposals = [proposal for group in groups.values() for proposal in _merge_day(group)]
     return sorted(proposals, key=lambda proposal: (proposal.date, proposal.start or ""))
