@@ -69,6 +69,13 @@ test.describe('with the source saved', () => {
     await expect.poll(() => listSavedDays(account)).toEqual([1, 3, 10, 11, 13, 17, 18, 22]);
   });
 
+  test('a removed shift can be restored', async ({ page, account }) => {
+    await tapButton(page, 'Remove the shift of Sep 3');
+    await tapButton(page, 'Restore the shift of Sep 3');
+    await tapButton(page, 'Save all');
+    await expect.poll(() => listSavedDays(account)).toContain(3);
+  });
+
   test('a corrected value is saved', async ({ page, account }) => {
     await getProposalRows(page).first().getByRole('button').first().tap();
     await page.getByRole('textbox', { name: 'Gross value' }).fill('1555,50');
@@ -108,6 +115,15 @@ test('the chosen name is remembered for the next scan', async ({ page, account, 
   await tapButton(page, 'Discard');
   await tapButton(page, 'Scan schedule');
   await scanFile(page, PDF_SCHEDULE.file, t);
+  await expect(getProposalRows(page)).toHaveCount(8);
+});
+
+test('the name can be changed to another on the schedule', async ({ page, account, t }) => {
+  await openScanScreen(page, account, 'Elisa Loureiro', t);
+  await scanFile(page, PDF_SCHEDULE.file, t);
+  await tapButton(page, 'shifts found');
+  await tapButton(page, 'Change the name');
+  await tapButton(page, 'Moacir Mainardi');
   await expect(getProposalRows(page)).toHaveCount(8);
 });
 

@@ -50,6 +50,7 @@ scene('scan-revision', async ({ page, t, capture }) => {
   await scanFile(page, PDF_SCHEDULE.file, t);
   await capture('name');
   await page.getByRole('button', { name: PDF_SCHEDULE.name }).tap();
+  await page.getByTestId('proposal-row').nth(2).getByRole('button').last().tap();
   await capture('overlap');
   await page.getByRole('checkbox').tap();
 });

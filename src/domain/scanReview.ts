@@ -1,13 +1,5 @@
 import { groupBy } from './collections';
-import {
-  getDateInMonth,
-  getDayOfMonth,
-  getDaysBetween,
-  getDaysInMonth,
-  getMonth,
-  getMonthsBetween,
-  addMonths,
-} from './dates';
+import { addMonths, getDayOfMonth, getMonth, getMonthsBetween } from './dates';
 import { createDraft, type EntryDraft } from './entryDraft';
 import { collectIndexedEntries, getIndexedEntries, getSource, type Ledger } from './ledger';
 import { areShiftsOverlapping, findOverlappingShifts, type ScheduledShift } from './overlaps';
@@ -15,8 +7,11 @@ import { hasReceipts } from './status';
 import { compareStrings } from './text';
 import type { CalendarDate, Entry, Month, Source } from './types';
 
-/** Shifts further apart than a fortnight come from a schedule of the whole month. */
-const FORTNIGHT_DAYS = 15;
+/** The dates that a schedule covers, both included. */
+export interface DateRange {
+  first: CalendarDate;
+  last: CalendarDate;
+}
 
 /** A shift read from a schedule, with the user's corrections. */
 export interface Proposal extends ScheduledShift {
@@ -25,6 +20,8 @@ export interface Proposal extends ScheduledShift {
   sourceText: string;
   /** Null follows the source's rates. */
   valueCents: number | null;
+  /** A removed proposal is not saved, and stays listed so that it can be restored. */
+  isRemoved: boolean;
 }
 
 export interface ReviewedProposal {
@@ -96,52 +93,51 @@ export function getMainMonth(proposals: readonly Proposal[]): Month {
   return groups.reduce((best, group) => (group[1].length > best[1].length ? group : best))[0];
 }
 
-function getScannedDates(proposals: readonly Proposal[]): [CalendarDate, CalendarDate] {
-  const dates = proposals.map(proposal => proposal.serviceDate).sort();
-  if (getDaysBetween(dates[0], dates[dates.length - 1]) > FORTNIGHT_DAYS) {
-    const month = getMainMonth(proposals);
-    dates.push(getDateInMonth(month, 1), getDateInMonth(month, getDaysInMonth(month)));
-    dates.sort();
-  }
-  return [dates[0], dates[dates.length - 1]];
-}
-
-/** Returns the scanned sources' unsettled shifts, in the scanned dates, that the schedule lacks. */
+/** Returns the scanned sources' unsettled shifts, from `first` to `last`, that the schedule lacks. */
 export function findUnscheduledShifts(
   ledger: Ledger,
   shifts: readonly ReviewedProposal[],
+  { first, last }: DateRange,
 ): Entry[] {
-  if (shifts.length === 0) {
-    return [];
-  }
-  const [firstDate, lastDate] = getScannedDates(shifts.map(shift => shift.proposal));
   const months = [...ledger.byServiceMonth.keys()].filter(
-    month => month >= getMonth(firstDate) && month <= getMonth(lastDate),
+    month => month >= getMonth(first) && month <= getMonth(last),
   );
   const sourceIds = new Set(shifts.map(shift => shift.source?.id));
   const scheduledEntries = new Set(shifts.map(shift => shift.existingEntry));
   return collectIndexedEntries(ledger.byServiceMonth, months)
     .filter(entry => entry.type === 'shift' && sourceIds.has(entry.sourceId))
-    .filter(entry => entry.serviceDate >= firstDate && entry.serviceDate <= lastDate)
+    .filter(entry => entry.serviceDate >= first && entry.serviceDate <= last)
     .filter(entry => !scheduledEntries.has(entry))
     .filter(entry => !hasReceipts(entry) && entry.payouts.every(payout => payout.paidAt === null))
-    .sort((first, second) => compareStrings(first.serviceDate, second.serviceDate));
+    .sort((left, right) => compareStrings(left.serviceDate, right.serviceDate));
 }
 
-/** Moves every proposal by the months from `fromMonth` to `toMonth`, or returns null if a day would not exist. */
-export function moveProposals(
-  proposals: readonly Proposal[],
-  fromMonth: Month,
-  toMonth: Month,
-): Proposal[] | null {
-  const monthCount = getMonthsBetween(fromMonth, toMonth);
-  const moved = proposals.map(proposal => ({
-    ...proposal,
-    serviceDate: addMonths(proposal.serviceDate, monthCount),
-  }));
-  const keepsEveryDay = moved.every(
-    ({ serviceDate }, index) =>
-      getDayOfMonth(serviceDate) === getDayOfMonth(proposals[index].serviceDate),
-  );
-  return keepsEveryDay ? moved : null;
+/** What was read from a schedule. */
+export interface Schedule {
+  proposals: readonly Proposal[];
+  dateRange: DateRange;
+}
+
+/** Moves `schedule` to `month`, or returns null if it lacks the day of a proposal that is kept. */
+export function moveSchedule({ proposals, dateRange }: Schedule, month: Month): Schedule | null {
+  const monthCount = getMonthsBetween(getMainMonth(proposals), month);
+  const hasDay = ({ serviceDate }: Proposal) =>
+    getDayOfMonth(addMonths(serviceDate, monthCount)) === getDayOfMonth(serviceDate);
+  const movable = proposals.filter(hasDay);
+  if (
+    movable.length === 0 ||
+    proposals.some(proposal => !proposal.isRemoved && !hasDay(proposal))
+  ) {
+    return null;
+  }
+  return {
+    proposals: movable.map(proposal => ({
+      ...proposal,
+      serviceDate: addMonths(proposal.serviceDate, monthCount),
+    })),
+    dateRange: {
+      first: addMonths(dateRange.first, monthCount),
+      last: addMonths(dateRange.last, monthCount),
+    },
+  };
 }

@@ -6,7 +6,8 @@ export class FakeScanReader {
   outcome: Partial<ScanJob> = { status: 'reading' };
 
   propose(proposals: ScanJob['proposals']): void {
-    this.outcome = { status: 'ready', proposals };
+    const dateRange = { first: proposals[0].date, last: proposals[proposals.length - 1].date };
+    this.outcome = { status: 'ready', proposals, dateRange };
   }
 
   fail(error: ScanJob['error']): void {

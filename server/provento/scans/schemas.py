@@ -17,13 +17,19 @@ class ProposedShift(Schema):
     value_cents: PositiveCents | None
 
 
+class DateRange(Schema):
+    first: CalendarDate
+    last: CalendarDate
+
+
 class ScanJob(Schema):
-    """`candidateNames` is filled when the job is ready and the name was absent or ambiguous."""
+    """`candidateNames` and `dateRange` cover everyone's shifts, not only the `proposals`."""
 
     id: UUID
     status: ScanStatus
     proposals: list[ProposedShift]
     candidate_names: list[str]
+    date_range: DateRange | None
     error: ScanErrorCode | None
 
 

@@ -14,7 +14,7 @@ from sqlalchemy.orm import undefer
 from provento.errors import NotFoundError
 from provento.scans.failures import ScanErrorCode
 from provento.scans.models import Scan
-from provento.scans.schemas import ScanJob
+from provento.scans.schemas import DateRange, ScanJob
 from provento.scans.shifts.assignment import Assignment
 from provento.scans.shifts.proposals import list_candidate_names, propose_shifts
 
@@ -86,12 +86,13 @@ async def delete_scan(database: AsyncSession, user_id: UUID, scan_id: UUID) -> N
 
 def build_scan_job(scan: Scan) -> ScanJob:
     assignments = _ASSIGNMENTS.validate_python(scan.assignments)
-    proposals = propose_shifts(assignments, scan.name)
+    dates = [assignment.date for assignment in assignments]
     return ScanJob(
         id=scan.id,
         status=scan.status,
-        proposals=proposals,
-        candidate_names=[] if proposals else list_candidate_names(assignments),
+        proposals=propose_shifts(assignments, scan.name),
+        candidate_names=list_candidate_names(assignments),
+        date_range=DateRange(first=min(dates), last=max(dates)) if dates else None,
         error=ScanErrorCode(scan.error) if scan.error else None,
     )
 

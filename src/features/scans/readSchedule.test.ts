@@ -1,5 +1,6 @@
 import { createInMemoryApi } from '../../../test/api/inMemoryApi';
 import { createApiClient } from '../../api/client';
+import { ApiError } from '../../api/errors';
 import { readSchedule, SCAN_TIMEOUT_MS } from './readSchedule';
 
 const PROPOSAL = { date: '2027-02-02', start: null, end: null, sourceText: '', valueCents: null };
@@ -16,7 +17,7 @@ function startReading(sizeBytes = 1000) {
     { file, name: 'Marina', referenceDate: '2027-01-15' },
     { controller, onUploaded: jest.fn() },
   ).catch(error => error);
-  return { reader: database.scanReader, controller, outcome };
+  return { api, reader: database.scanReader, controller, outcome };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -27,6 +28,14 @@ test('polls until the proposals are ready', async () => {
   await jest.advanceTimersByTimeAsync(3000);
   reader.propose([PROPOSAL]);
   await jest.advanceTimersByTimeAsync(1000);
+  expect((await outcome).proposals).toEqual([PROPOSAL]);
+});
+
+test('keeps polling after a request without a response', async () => {
+  const { api, reader, outcome } = startReading();
+  jest.spyOn(api, 'get').mockRejectedValueOnce(new ApiError('network'));
+  reader.propose([PROPOSAL]);
+  await jest.advanceTimersByTimeAsync(2000);
   expect((await outcome).proposals).toEqual([PROPOSAL]);
 });
 

@@ -6,7 +6,7 @@ import {
   type ScanJob,
   type ScanRequest,
 } from '../../api/endpoints/scans';
-import { ApiError } from '../../api/errors';
+import { ApiError, hasErrorCode } from '../../api/errors';
 
 export const SCAN_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 400;
@@ -17,8 +17,17 @@ interface ReadOptions {
   onUploaded(): void;
 }
 
-function waitForNextPoll(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+/** Resolves to the job's next state, or to `job` itself when the request gets no response. */
+async function pollScan(api: ApiClient, job: ScanJob, signal: AbortSignal): Promise<ScanJob> {
+  await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  try {
+    return await getScan(api, job.id, signal);
+  } catch (error) {
+    if (hasErrorCode(error, 'network', 'timeout')) {
+      return job;
+    }
+    throw error;
+  }
 }
 
 /** Deletes a job early. If that fails, the job still expires on the server. */
@@ -42,8 +51,7 @@ export async function readSchedule(
     job = await createScan(api, request, controller.signal);
     onUploaded();
     while (job.status === 'uploading' || job.status === 'reading') {
-      await waitForNextPoll();
-      job = await getScan(api, job.id, controller.signal);
+      job = await pollScan(api, job, controller.signal);
     }
     if (job.status === 'failed') {
       throw new ApiError(job.error ?? 'scan_failed');

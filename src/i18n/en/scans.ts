@@ -55,7 +55,6 @@ export const scans = {
   },
   review: {
     title: 'Review schedule',
-    found_zero: 'No shifts left',
     found_one: '{{count}} shift found',
     found_other: '{{count}} shifts found',
     context: '{{month}} · name: {{name}}',
@@ -70,7 +69,8 @@ export const scans = {
     overlap: 'Overlaps {{name}}',
     unnamedOverlap: 'Overlaps another shift',
     remove: 'Remove the shift of {{date}}',
-    removed: 'Shift removed',
+    removed: 'Removed',
+    restore: 'Restore the shift of {{date}}',
     problem: 'Shift of {{date}}: {{message}}',
     saveAll: 'Save all',
     saved_one: '{{count}} shift saved',

@@ -57,7 +57,6 @@ export const scans: typeof english = {
   },
   review: {
     title: 'Conferir escala',
-    found_zero: 'Nenhum plantão restante',
     found_one: '{{count}} plantão encontrado',
     found_other: '{{count}} plantões encontrados',
     context: '{{month}} · nome: {{name}}',
@@ -72,7 +71,8 @@ export const scans: typeof english = {
     overlap: 'Choca com {{name}}',
     unnamedOverlap: 'Choca com outro plantão',
     remove: 'Remover o plantão de {{date}}',
-    removed: 'Plantão removido',
+    removed: 'Removido',
+    restore: 'Restaurar o plantão de {{date}}',
     problem: 'Plantão de {{date}}: {{message}}',
     saveAll: 'Salvar todos',
     saved_one: '{{count}} plantão salvo',

@@ -8,6 +8,7 @@ function createScan({ database }: AuthenticatedRequest<never>): ScanJob {
     status: 'uploading',
     proposals: [],
     candidateNames: [],
+    dateRange: null,
     error: null,
   };
   database.scanReader.jobs.set(job.id, job);

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+// On Android, the sheet's pan gesture takes the touches of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
 import type { PickedFile } from '../../../services/types';

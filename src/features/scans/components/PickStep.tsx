@@ -10,21 +10,22 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
-import type { PickedFile, PickResult } from '../../../services/types';
+import type { PickResult } from '../../../services/types';
 import { useSyncStatusStore } from '../../../store/syncStatusStore';
+import type { ScheduleFile } from '../hooks/useScan';
 
-export function PickStep({ onPick }: { onPick(file: PickedFile): void }) {
+export function PickStep({ onPick }: { onPick(file: ScheduleFile): void }) {
   const { t } = useTranslation('scans');
   const navigation = useAppNavigation();
   const { filePicker } = useServices();
   const isOnline = useSyncStatusStore(state => state.isOnline);
   const [status, setStatus] = useState<PickResult['status']>();
 
-  async function handlePick(pendingResult: Promise<PickResult>) {
+  async function handlePick(pendingResult: Promise<PickResult>, kind: 'photo' | 'pdf') {
     const result = await pendingResult;
     setStatus(result.status);
     if (result.status === 'picked') {
-      onPick(result.file);
+      onPick({ ...result.file, isPhoto: kind === 'photo' });
     }
   }
 
@@ -61,21 +62,21 @@ export function PickStep({ onPick }: { onPick(file: PickedFile): void }) {
           leading={<IconCircle icon="camera-outline" />}
           title={t('pick.camera')}
           subtitle={t('pick.cameraHint')}
-          onPress={() => handlePick(filePicker.takePhoto())}
+          onPress={() => handlePick(filePicker.takePhoto(), 'photo')}
         />
         <ListRow
           hasChevron
           leading={<IconCircle icon="image-outline" tone="info" />}
           title={t('pick.library')}
           subtitle={t('pick.libraryHint')}
-          onPress={() => handlePick(filePicker.pickPhoto())}
+          onPress={() => handlePick(filePicker.pickPhoto(), 'photo')}
         />
         <ListRow
           hasChevron
           leading={<IconCircle icon="file-document-outline" tone="warning" />}
           title={t('pick.pdf')}
           subtitle={t('pick.pdfHint')}
-          onPress={() => handlePick(filePicker.pickDocument('pdf'))}
+          onPress={() => handlePick(filePicker.pickDocument('pdf'), 'pdf')}
         />
       </ListCard>
       <Text variant="caption" color="textSecondary" align="center">

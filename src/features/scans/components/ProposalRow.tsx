@@ -9,7 +9,7 @@ import { getMonth } from '../../../domain/dates';
 import type { ReviewedProposal } from '../../../domain/scanReview';
 import type { Month } from '../../../domain/types';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { spacing } from '../../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { formatShiftTimes } from '../../entries/formatShiftTimes';
 import { DateTile } from './DateTile';
 
@@ -19,34 +19,37 @@ interface ProposalRowProps {
   month: Month;
   overlapName: string | undefined;
   onEdit(): void;
-  onRemove(): void;
+  /** Removes the proposal, or restores a removed one. */
+  onToggle(): void;
 }
 
-export function ProposalRow({ shift, month, overlapName, onEdit, onRemove }: ProposalRowProps) {
+export function ProposalRow({ shift, month, overlapName, onEdit, onToggle }: ProposalRowProps) {
   const { t } = useTranslation('scans');
   const { formatDate, formatMonth } = useFormatters();
   const { proposal, source, draft, existingEntry } = shift;
-  const { serviceDate, times } = proposal;
+  const { serviceDate, times, isRemoved } = proposal;
+  const color = existingEntry || isRemoved ? 'textSecondary' : 'text';
   const cents = existingEntry?.grossCents ?? draft?.grossCents ?? proposal.valueCents;
   const subtitle = [
     getMonth(serviceDate) !== month && formatMonth(getMonth(serviceDate), 'name'),
-    source?.name ?? proposal.sourceText,
+    isRemoved ? t('review.removed') : (source?.name ?? proposal.sourceText),
   ]
     .filter(Boolean)
     .join(' · ');
 
   return (
     <View testID="proposal-row" style={styles.row}>
-      <Touchable onPress={onEdit} style={styles.content}>
+      <Touchable
+        onPress={isRemoved ? onToggle : onEdit}
+        style={[styles.content, existingEntry && styles.withoutAction]}
+      >
         <DateTile date={serviceDate} />
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <Text variant="strong" color={existingEntry ? 'textSecondary' : 'text'}>
+            <Text variant="strong" color={color} style={isRemoved && styles.removed}>
               {(times && formatShiftTimes(times)) ?? t('review.noTimes')}
             </Text>
-            {cents ? (
-              <Money cents={cents} color={existingEntry ? 'textSecondary' : 'text'} />
-            ) : null}
+            {cents && !isRemoved ? <Money cents={cents} color={color} /> : null}
           </View>
           {subtitle !== '' && (
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -54,7 +57,7 @@ export function ProposalRow({ shift, month, overlapName, onEdit, onRemove }: Pro
             </Text>
           )}
           {existingEntry && <Badge tone="neutral" label={t('review.existing')} />}
-          {!cents && source && <Badge tone="danger" label={t('review.noValue')} />}
+          {!cents && source && !isRemoved && <Badge tone="danger" label={t('review.noValue')} />}
           {overlapName !== undefined && (
             <Badge
               tone="warning"
@@ -67,13 +70,17 @@ export function ProposalRow({ shift, month, overlapName, onEdit, onRemove }: Pro
           )}
         </View>
       </Touchable>
-      <IconButton
-        icon="close"
-        size={20}
-        color="textSecondary"
-        label={t('review.remove', { date: formatDate(serviceDate, 'short') })}
-        onPress={onRemove}
-      />
+      {!existingEntry && (
+        <IconButton
+          icon={isRemoved ? 'undo' : 'close'}
+          size={20}
+          color={isRemoved ? 'primary' : 'textSecondary'}
+          label={t(isRemoved ? 'review.restore' : 'review.remove', {
+            date: formatDate(serviceDate, 'short'),
+          })}
+          onPress={onToggle}
+        />
+      )}
     </View>
   );
 }
@@ -88,6 +95,8 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: spacing.md,
   },
+  withoutAction: { paddingRight: MIN_TOUCH_SIZE },
+  removed: { textDecorationLine: 'line-through' },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
   titleLine: {
     alignSelf: 'stretch',

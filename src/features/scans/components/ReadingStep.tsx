@@ -4,12 +4,12 @@ import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import type { PickedFile } from '../../../services/types';
 import { spacing, useTheme } from '../../../theme';
-import { isPhoto, SchedulePhoto } from './SchedulePhoto';
+import type { ScheduleFile } from '../hooks/useScan';
+import { SchedulePhoto } from './SchedulePhoto';
 
 interface ReadingStepProps {
-  file: PickedFile;
+  file: ScheduleFile;
   isUploaded: boolean;
   onCancel(): void;
 }
@@ -21,7 +21,7 @@ export function ReadingStep({ file, isUploaded, onCancel }: ReadingStepProps) {
   return (
     <View style={styles.step}>
       <View style={styles.centered}>
-        {isPhoto(file) ? (
+        {file.isPhoto ? (
           <SchedulePhoto file={file} size={220} />
         ) : (
           <IconCircle icon="file-document-outline" size={112} />

@@ -5,32 +5,29 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { showToast } from '../../../components/Toast';
 import { findOverlapName, type Proposal } from '../../../domain/scanReview';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useAppNavigation } from '../../../navigation/routes';
-import type { PickedFile } from '../../../services/types';
 import { useLedger } from '../../../store/ledgerStore';
 import { SourceLinkCards } from '../../sourceLinking/components/SourceLinkCards';
-import type { ScanResult } from '../hooks/useScan';
+import type { ScanResult, ScheduleFile } from '../hooks/useScan';
 import { useScanReview } from '../hooks/useScanReview';
 import { PhotoSheet } from './PhotoSheet';
 import { ProposalRow } from './ProposalRow';
 import { ProposalSheet } from './ProposalSheet';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewSummary } from './ReviewSummary';
-import { isPhoto } from './SchedulePhoto';
 import { SourceValueBanner } from './SourceValueBanner';
 import { UnscheduledShifts } from './UnscheduledShifts';
 
 interface ReviewStepProps {
-  file: PickedFile;
+  file: ScheduleFile;
   result: ScanResult;
   onChangeName(): void;
 }
 
 export function ReviewStep({ file, result, onChangeName }: ReviewStepProps) {
-  const { t } = useTranslation(['scans', 'common']);
+  const { t } = useTranslation('scans');
   const navigation = useAppNavigation();
   const ledger = useLedger();
   const review = useScanReview(result.job);
@@ -38,19 +35,11 @@ export function ReviewStep({ file, result, onChangeName }: ReviewStepProps) {
   const [editedProposal, setEditedProposal] = useState<Proposal | null>(null);
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
 
-  function removeProposal({ id }: Proposal) {
-    review.toggleProposal(id);
-    showToast({
-      message: t('review.removed'),
-      action: { label: t('common:undo'), onPress: () => review.toggleProposal(id) },
-    });
-  }
-
   function showCalendar() {
     allowLeaving();
     navigation.popTo('Tabs', {
       screen: 'Calendar',
-      params: { date: review.shifts[0]?.proposal.serviceDate },
+      params: { date: (review.newShifts[0] ?? review.shifts[0]).proposal.serviceDate },
     });
   }
 
@@ -60,7 +49,7 @@ export function ReviewStep({ file, result, onChangeName }: ReviewStepProps) {
         <Header
           title={t('review.title')}
           actions={
-            isPhoto(file) && (
+            file.isPhoto && (
               <IconButton
                 icon="image-outline"
                 label={t('photo.open')}
@@ -81,31 +70,31 @@ export function ReviewStep({ file, result, onChangeName }: ReviewStepProps) {
           onSave={valueCents => review.setSourceValue(source.id, valueCents)}
         />
       ))}
-      {review.shifts.length > 0 && (
-        <Section title={t('review.tapToCorrect')}>
-          <ListCard>
-            {review.shifts.map(shift => (
-              <ProposalRow
-                key={shift.proposal.id}
-                shift={shift}
-                month={review.month}
-                overlapName={
-                  shift.existingEntry
-                    ? undefined
-                    : findOverlapName(
-                        ledger,
-                        shift.proposal,
-                        review.newShifts,
-                        review.deletedEntryIds,
-                      )
-                }
-                onEdit={() => setEditedProposal(shift.proposal)}
-                onRemove={() => removeProposal(shift.proposal)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <Section title={t('review.tapToCorrect')}>
+        <ListCard>
+          {review.shifts.map(shift => (
+            <ProposalRow
+              key={shift.proposal.id}
+              shift={shift}
+              month={review.month}
+              overlapName={
+                review.newShifts.includes(shift)
+                  ? findOverlapName(
+                      ledger,
+                      shift.proposal,
+                      review.newShifts,
+                      review.deletedEntryIds,
+                    )
+                  : undefined
+              }
+              onEdit={() => setEditedProposal(shift.proposal)}
+              onToggle={() =>
+                review.updateProposal({ ...shift.proposal, isRemoved: !shift.proposal.isRemoved })
+              }
+            />
+          ))}
+        </ListCard>
+      </Section>
       <UnscheduledShifts review={review} />
       {editedProposal && (
         <ProposalSheet

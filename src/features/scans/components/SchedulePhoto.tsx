@@ -3,10 +3,6 @@ import { Image } from 'react-native';
 import type { PickedFile } from '../../../services/types';
 import { createStyles, radius } from '../../../theme';
 
-export function isPhoto(file: PickedFile): boolean {
-  return !/\.pdf$/i.test(file.name);
-}
-
 export function SchedulePhoto({ file, size }: { file: PickedFile; size: number }) {
   const styles = useStyles();
   const { t } = useTranslation('scans');

@@ -8,6 +8,10 @@ import { useApi } from '../../../sync/SessionProvider';
 import { useUserValue } from '../../../sync/useUserValue';
 import { discardScan, readSchedule } from '../readSchedule';
 
+export interface ScheduleFile extends PickedFile {
+  isPhoto: boolean;
+}
+
 export interface ScanResult {
   job: ScanJob;
   /** The name whose shifts `job` proposes. */
@@ -16,11 +20,11 @@ export interface ScanResult {
 
 export interface Scan {
   /** Undefined until the user picks a file. */
-  file: PickedFile | undefined;
+  file: ScheduleFile | undefined;
   isUploaded: boolean;
   error: Error | null;
   result: ScanResult | undefined;
-  start(file: PickedFile): void;
+  start(file: ScheduleFile): void;
   /** Cancels any reading and goes back to having no file. */
   reset(): void;
   /** Proposes the shifts of `name`, and remembers it for later scans if it has any. */
@@ -37,13 +41,17 @@ export function useScan(): Scan {
   const [renamedResult, setRenamedResult] = useState<ScanResult>();
 
   const reading = useMutation({
-    async mutationFn(file: PickedFile): Promise<ScanResult> {
+    async mutationFn(file: ScheduleFile): Promise<ScanResult> {
       controllerRef.current = new AbortController();
       const job = await readSchedule(
         api,
         { file, name: scheduleName, referenceDate: today },
         { controller: controllerRef.current, onUploaded: () => setIsUploaded(true) },
       );
+      if (job.proposals.length === 0 && scheduleName !== displayName) {
+        // The remembered spelling may be that of another hospital's schedule.
+        return { job: await updateScanName(api, job.id, displayName), name: displayName };
+      }
       return { job, name: scheduleName };
     },
   });

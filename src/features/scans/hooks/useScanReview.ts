@@ -4,10 +4,11 @@ import { createEntry } from '../../../domain/entryDraft';
 import {
   findUnscheduledShifts,
   getMainMonth,
-  moveProposals,
+  moveSchedule,
   reviewProposals,
   type Proposal,
   type ReviewedProposal,
+  type Schedule,
 } from '../../../domain/scanReview';
 import { createShiftTimes } from '../../../domain/shifts';
 import { compareStrings } from '../../../domain/text';
@@ -18,9 +19,9 @@ import { useSourceLinking, type SourceLinking } from '../../sourceLinking/hooks/
 export interface ScanReview {
   linking: SourceLinking;
   month: Month;
-  /** The proposals that the user has not removed, by date. */
+  /** Every proposal, by date. */
   shifts: ReviewedProposal[];
-  /** Those of `shifts` that are not in the ledger yet. */
+  /** Those of `shifts` that are neither removed nor in the ledger yet. */
   newShifts: ReviewedProposal[];
   /** Sources of new shifts that have no value. */
   unpricedSources: Source[];
@@ -28,8 +29,6 @@ export interface ScanReview {
   /** The `unscheduledEntries` that the user chose to delete. */
   deletedEntryIds: ReadonlySet<string>;
   updateProposal(proposal: Proposal): void;
-  /** Removes a proposal, or restores a removed one. */
-  toggleProposal(proposalId: string): void;
   toggleEntryDeletion(entryId: string): void;
   /** Gives a source its usual shift value, which is saved with the shifts. */
   setSourceValue(sourceId: string, valueCents: number): void;
@@ -39,14 +38,17 @@ export interface ScanReview {
   createChanges(): LedgerChange[];
 }
 
-function toProposals(job: ScanJob): Proposal[] {
-  return job.proposals.map(({ date, start, end, sourceText, valueCents }, index) => ({
+function toSchedule(job: ScanJob): Schedule {
+  const proposals = job.proposals.map(({ date, start, end, sourceText, valueCents }, index) => ({
     id: String(index),
     serviceDate: date,
     times: start && end ? createShiftTimes(start, end) : null,
     sourceText,
     valueCents,
+    isRemoved: false,
   }));
+  const { date } = job.proposals[0];
+  return { proposals, dateRange: job.dateRange ?? { first: date, last: date } };
 }
 
 function toggleId(ids: readonly string[], id: string): string[] {
@@ -56,18 +58,14 @@ function toggleId(ids: readonly string[], id: string): string[] {
 /** The user's corrections to `job`, which must have proposals. It saves nothing. */
 export function useScanReview(job: ScanJob): ScanReview {
   const ledger = useLedger();
-  const [proposals, setProposals] = useState(() => toProposals(job));
-  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  const [schedule, setSchedule] = useState(() => toSchedule(job));
   const [selectedEntryIds, setSelectedEntryIds] = useState<string[]>([]);
   const [sourceValues, setSourceValues] = useState<Record<string, number>>({});
 
-  const keptProposals = useMemo(
-    () => proposals.filter(({ id }) => !removedIds.includes(id)),
-    [proposals, removedIds],
-  );
+  const { proposals, dateRange } = schedule;
   const sourceNames = useMemo(
-    () => keptProposals.map(({ sourceText }) => sourceText),
-    [keptProposals],
+    () => proposals.filter(({ isRemoved }) => !isRemoved).map(({ sourceText }) => sourceText),
+    [proposals],
   );
   const linking = useSourceLinking(sourceNames);
 
@@ -82,39 +80,37 @@ export function useScanReview(job: ScanJob): ScanReview {
   }
 
   // Removed proposals are still on the schedule, so their saved shifts are not offered for deletion.
-  const scheduledShifts = reviewProposals(ledger, proposals, findSource);
-  const shifts = scheduledShifts
-    .filter(({ proposal }) => keptProposals.includes(proposal))
-    .sort((first, second) =>
-      compareStrings(first.proposal.serviceDate, second.proposal.serviceDate),
-    );
-  const newShifts = shifts.filter(shift => !shift.existingEntry);
-  const unscheduledEntries = findUnscheduledShifts(ledger, scheduledShifts);
+  const shifts = reviewProposals(ledger, proposals, findSource).sort((first, second) =>
+    compareStrings(first.proposal.serviceDate, second.proposal.serviceDate),
+  );
+  const newShifts = shifts.filter(shift => !shift.existingEntry && !shift.proposal.isRemoved);
+  const unscheduledEntries = findUnscheduledShifts(ledger, shifts, dateRange);
   const deletedEntryIds = unscheduledEntries
     .map(({ id }) => id)
     .filter(id => selectedEntryIds.includes(id));
-  const month = getMainMonth(proposals);
 
   return {
     linking,
-    month,
+    month: getMainMonth(proposals),
     shifts,
     newShifts,
     unpricedSources: listSources(newShifts.filter(shift => shift.draft?.grossCents === 0)),
     unscheduledEntries,
     deletedEntryIds: new Set(deletedEntryIds),
     updateProposal: updated =>
-      setProposals(current =>
-        current.map(proposal => (proposal.id === updated.id ? updated : proposal)),
-      ),
-    toggleProposal: proposalId => setRemovedIds(ids => toggleId(ids, proposalId)),
+      setSchedule(current => ({
+        ...current,
+        proposals: current.proposals.map(proposal =>
+          proposal.id === updated.id ? updated : proposal,
+        ),
+      })),
     toggleEntryDeletion: entryId => setSelectedEntryIds(ids => toggleId(ids, entryId)),
     setSourceValue: (sourceId, valueCents) =>
       setSourceValues(values => ({ ...values, [sourceId]: valueCents })),
     changeMonth(newMonth) {
-      const moved = moveProposals(keptProposals, month, newMonth);
-      if (moved?.length) {
-        setProposals(moved);
+      const moved = moveSchedule(schedule, newMonth);
+      if (moved) {
+        setSchedule(moved);
       }
       return moved !== null;
     },
