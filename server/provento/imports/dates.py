@@ -41,7 +41,7 @@ _WEEKDAY = re.compile(
 )
 _TIME_SUFFIX = re.compile(r"[ t]\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]m)?$")
 _NUMERIC_DATE = re.compile(
-    rf"(?P<day>\d{{1,2}}) ?[./-] ?(?P<month>\d{{1,2}})(?: ?[./-] ?{_YEAR})?", re.ASCII
+    rf"(?P<day>\d{{1,2}}){_ORDINAL} ?[./-] ?(?P<month>\d{{1,2}})(?: ?[./-] ?{_YEAR})?", re.ASCII
 )
 _UNAMBIGUOUS_DATES = [
     re.compile(pattern, re.ASCII)
@@ -56,6 +56,7 @@ _UNAMBIGUOUS_DATES = [
 # Five digits cover 1927 to 2173 in Excel's 1900 date system.
 _SERIAL_NUMBER = re.compile(r"(\d{5})(?:[.,]\d+)?", re.ASCII)
 _SERIAL_EPOCH = datetime.date(1899, 12, 30)
+_MONTH_NUMBER = re.compile(r"0?[1-9]|1[0-2]")
 _PERIODS = [
     re.compile(pattern, re.ASCII)
     for pattern in (
@@ -117,6 +118,16 @@ def parse_period(text: str) -> Period | None:
     return None
 
 
+def parse_period_cells(month_text: str, year_text: str) -> Period:
+    """Parse the cells of a month column and a year column, where a bare number is unambiguous."""
+    period = parse_period(month_text) or Period()
+    year_match = re.fullmatch(_YEAR, year_text, re.ASCII)
+    return Period(
+        month=int(month_text) if _MONTH_NUMBER.fullmatch(month_text) else period.month,
+        year=_get_period(year_match).year if year_match else period.year,
+    )
+
+
 def contains_month_name(text: str) -> bool:
     return any(word in _MONTH_NUMBERS for word in extract_words(text).split())
 
@@ -148,7 +159,7 @@ def parse_date(text: str, order: DateOrder | None, period: Period) -> datetime.d
         if order == "monthFirst":
             day, month = month, day
     month = period.month if month is None else month
-    year = period.year if year is None else year
+    year = _infer_year(month, period) if year is None else year
     if month is None:
         raise CellError("missing_month")
     if year is None:
@@ -169,6 +180,13 @@ def parse_payment_date(
     if date.month < service_date.month:
         return parse_date(text, order, Period(year=service_date.year + 1))
     return date
+
+
+def _infer_year(month: int | None, period: Period) -> int | None:
+    """`31/12` on the sheet of January 2026 is in 2025, and `01/01` on December's is in 2027."""
+    if period.year is not None and {month, period.month} == {1, 12}:
+        return period.year + (1 if month == 1 else -1)
+    return period.year
 
 
 def _get_period(match: re.Match[str]) -> Period:

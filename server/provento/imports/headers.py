@@ -23,6 +23,10 @@ ColumnField = Literal[
 ]
 
 
+AuxiliaryColumn = Literal["month", "year", "procedure", "receivedAmount"]
+"""A column that is not a field itself, but completes one."""
+
+
 class HeaderMatch(IntEnum):
     WEAK = 0
     """The header names a substitute for the field, such as a net amount or an invoice date."""
@@ -57,7 +61,11 @@ _VOCABULARY: dict[ColumnField, tuple[str, str]] = {
         "ate|as|to|out|finish",
     ),
     "timeRange": ("horarios?|time range", "horas?|turno|periodo|plantao|time|hours|shift|schedule"),
-    "type": ("tipo (?:renda|receita|lancamento)", "tipo|categoria|atividade|type|kind|category"),
+    "type": (
+        "tipo (?:renda|receita|lancamento)",
+        "tipo|categoria|atividade|natureza|movimento|entrada saida|receita despesa"
+        "|type|kind|category",
+    ),
     "dueDate": (
         f"(?:data )?(?:{_PAYMENT} )?(?:vencimento|venc|previst[oa]|previsao)(?: {_PAYMENT})?"
         "|(?:payment )?(?:due|expected)(?: date)?",
@@ -65,7 +73,7 @@ _VOCABULARY: dict[ColumnField, tuple[str, str]] = {
     ),
     "status": (
         "pago|paga|recebido|recebida|recebi|quitado|situacao|status|paid|received",
-        "pagamento|recebimento|pg|pgto|pagou|caiu|ok|ja|foi|payment",
+        "pagamento|recebimento|pg|pgto|pagto|pagou|caiu|ok|ja|foi|payment",
     ),
     "receivedDate": (
         f"(?:data|dia) {_PAYMENT}|(?:pago|recebido) em"
@@ -74,11 +82,11 @@ _VOCABULARY: dict[ColumnField, tuple[str, str]] = {
     ),
     "colleague": (
         "colega|nome colega|substituto|repassad[oa] (?:a|para)|repasse (?:a|para)|colleague",
-        "repassar|quem (?:cobriu|fez)|coberto por|passei para|covered by|substitute",
+        "auxiliar|repassar|quem (?:cobriu|fez)|coberto por|passei para|covered by|substitute",
     ),
     "payout": (
         "repasse|valor (?:repasse|repassado)|payout|colleague payout|payout amount"
-        "|(?:valor|pago|valor pago) (?:ao )?(?:colega|substituto)",
+        "|(?:valor|pago|valor pago) (?:ao )?(?:colega|substituto|auxiliar)",
         "repassado|a repassar|repassar",
     ),
     "note": (
@@ -107,15 +115,44 @@ _WEAK_QUALIFIERS: dict[ColumnField, re.Pattern[str]] = {
     "date": re.compile(r"\b(?:nf|nfe|nfs|nota|emissao|invoice)\b"),
     "gross": re.compile(r"\b(?:liq|liquido|net|recebido|pago|received|paid)\b"),
 }
+_PAYOUT_WORDS = "repasse|colega|substituto|payout|colleague"
+# `sim` below `Pagamento pendente?` or `Status da NF` does not mean received.
+_DISQUALIFIERS: dict[ColumnField, re.Pattern[str]] = {
+    "status": re.compile(
+        rf"\b(?:{_PAYOUT_WORDS}|nf|nfe|nfs|nota|invoice)\b"
+        rf"|(?:{_PAYMENT}|payment) (?:em )?(?:pendente|atrasado|atraso|aberto|pending|overdue|late)"
+    ),
+    "dueDate": re.compile(rf"\b(?:{_PAYOUT_WORDS})\b"),
+    "receivedDate": re.compile(rf"\b(?:{_PAYOUT_WORDS})\b"),
+}
+_AUXILIARY_HEADERS: dict[AuxiliaryColumn, re.Pattern[str]] = {
+    "month": re.compile(r"mes(?: ano)?|month"),
+    "year": re.compile(r"ano|year"),
+    "procedure": re.compile(r"procedimento|cirurgia|procedure|surgery"),
+    "receivedAmount": re.compile(
+        r"(?:valor|total|liquido|r) (?:liquido )?(?:recebido|pago|depositado|creditado)"
+        r"|amount (?:received|paid)|(?:received|paid) amount"
+    ),
+}
+_RUNNING_TOTAL = re.compile(r"\b(?:acumulado|acum|saldo|cumulative|running|balance|ytd)\b")
 _DEDUCTION = re.compile(
     r"(?:valor |total )?(?:descontos?|impostos?|glosa|retido|ir|irrf|inss|iss|tax)\b"
 )
 
 
 def is_other_amount(header: str) -> bool:
-    """Return whether `header` names an amount that is never the gross: a rate or a deduction."""
+    """Return whether `header` names a rate, a deduction or a running total, never the gross."""
     words = _normalize_header(header)
-    return bool(_UNIT_RATE.match(words) or _DEDUCTION.match(words))
+    return bool(_UNIT_RATE.match(words) or _DEDUCTION.match(words) or _RUNNING_TOTAL.search(words))
+
+
+def find_column(headers: list[str], column: AuxiliaryColumn) -> int | None:
+    """Return the index of the first of `headers` that names `column`."""
+    pattern = _AUXILIARY_HEADERS[column]
+    return next(
+        (i for i, header in enumerate(headers) if pattern.fullmatch(_normalize_header(header))),
+        None,
+    )
 
 
 def match_header(header: str) -> dict[ColumnField, HeaderMatch]:
@@ -132,6 +169,9 @@ def match_header(header: str) -> dict[ColumnField, HeaderMatch]:
     for field, pattern in _WEAK_QUALIFIERS.items():
         if field in matches and pattern.search(words):
             matches[field] = HeaderMatch.WEAK
+    for field, pattern in _DISQUALIFIERS.items():
+        if field in matches and pattern.search(words):
+            del matches[field]
     return matches
 
 

@@ -19,7 +19,11 @@ _OPEN = re.compile(
     r"|no|unpaid|pending|open|due|overdue|late|expected|to receive|false|[☐❌]"
 )
 _ENTRY_TYPES: dict[EntryType, re.Pattern[str]] = {
-    "shift": re.compile(r"(?:plantao|plantoes|sobreaviso|diurno|noturno|shift|on call)\b"),
+    "shift": re.compile(
+        r"(?:plantao|plantoes|sobreaviso|diurno|noturno|shift|on call)\b"
+        # A cash book tells only income from expenses, so its income has the default type.
+        r"|(?:receita|entrada|credito|income)$"
+    ),
     "procedure": re.compile(
         r"(?:procedimento|cirurgia|consulta|exame|parto|anestesia|procedure|surgery)s?\b"
     ),
@@ -28,6 +32,7 @@ _ENTRY_TYPES: dict[EntryType, re.Pattern[str]] = {
 }
 # A regular shift is also called `fixo`, and an additional one `extra` or `avulso`.
 _SHIFT_QUALIFIER = re.compile(r"fixo|extra|avuls[oa]|eventual")
+_EXPENSE = re.compile(r"(?:despesa|saida|debito|gasto|custo|expense)s?\b")
 _EMPTY_PLACEHOLDER = re.compile(r"(?:R\$)?[\s\u2013\u2014-]*")
 
 
@@ -50,6 +55,10 @@ def parse_status(text: str, custom_statuses: Mapping[str, bool]) -> bool:
 
 def is_open_status(text: str) -> bool:
     return _OPEN.fullmatch(extract_words(text)) is not None
+
+
+def is_expense_type(text: str) -> bool:
+    return _EXPENSE.match(extract_words(text)) is not None
 
 
 def parse_entry_type(text: str, has_times: bool = False) -> EntryType:

@@ -2,18 +2,25 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, field
-from itertools import zip_longest
+from dataclasses import dataclass, field, replace
+from itertools import groupby, zip_longest
 
 from provento.imports import limits
-from provento.imports.dates import Period, contains_month_name, is_written_date, parse_period
+from provento.imports.dates import (
+    Period,
+    contains_month_name,
+    is_written_date,
+    parse_period,
+    parse_period_cells,
+)
 from provento.imports.errors import SpreadsheetError
-from provento.imports.headers import HeaderMatch, match_header
+from provento.imports.headers import HeaderMatch, find_column, match_header
+from provento.imports.sheet_selection import find_excluded_sheet_names
 from provento.imports.sheets import Row, Sheet
 from provento.imports.text import extract_words
 
 _NUMBER_PREFIX = re.compile(r"(?:R\$\s*)?\d")
-_EXPENSE_SHEET_NAME = re.compile(r"(?:despesas?|gastos?|custos?|saidas|expenses?)\b")
+_DITTO_MARKS = frozenset(('"', "''", "“", "”", "〃", "idem", "Idem", "IDEM"))
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,8 +38,8 @@ class Layout:
 
     headers: list[str]
     """Empty for rows that have no header."""
-    has_expenses: bool
-    """Whether the sheets' names say that the rows are not income."""
+    is_excluded: bool
+    """Whether the rows are on sheets of expenses, summaries or copies."""
     rows: list[TableRow] = field(default_factory=list)
 
     def count_columns(self) -> int:
@@ -46,11 +53,13 @@ class Layout:
 
 def find_layouts(sheets: list[Sheet]) -> list[Layout]:
     layouts: dict[tuple[bool, tuple[str, ...]], Layout] = {}
+    excluded_sheet_names = find_excluded_sheet_names(sheets)
     for sheet in sheets:
-        has_expenses = _EXPENSE_SHEET_NAME.match(extract_words(sheet.name or "")) is not None
+        is_excluded = sheet.name in excluded_sheet_names
         for headers, rows in _split_tables(sheet):
-            key = (has_expenses, tuple(extract_words(header) for header in headers))
-            layouts.setdefault(key, Layout(headers, has_expenses)).rows.extend(rows)
+            key = (is_excluded, tuple(extract_words(header) for header in headers))
+            layout = layouts.setdefault(key, Layout(headers, is_excluded))
+            layout.rows.extend(_apply_period_columns(headers, _resolve_ditto_marks(rows)))
             if len(layouts) > limits.MAX_LAYOUT_COUNT:
                 raise SpreadsheetError(
                     "spreadsheet_too_many_tables",
@@ -106,6 +115,43 @@ def _assign_headings(sheet: Sheet) -> Iterator[TableRow]:
             caption = first_value
         if other_values or not heading:
             yield TableRow(sheet.name, period, caption, row)
+
+
+def _resolve_ditto_marks(rows: list[TableRow]) -> Iterator[TableRow]:
+    """Replace each `"` or `idem` with the cell above it."""
+    previous_row = Row(0, [])
+    for table_row in rows:
+        row = table_row.row
+        if _DITTO_MARKS.isdisjoint(row.cells):
+            yield table_row
+        else:
+            cells = [
+                (previous_row.get_cell(index) or cell) if cell in _DITTO_MARKS else cell
+                for index, cell in enumerate(row.cells)
+            ]
+            row = replace(row, cells=cells)
+            yield replace(table_row, row=row)
+        previous_row = row
+
+
+def _apply_period_columns(headers: list[str], rows: Iterator[TableRow]) -> Iterator[TableRow]:
+    """Give each row the period in its `Mês` and `Ano` cells, which overrides a heading's."""
+    month_index, year_index = find_column(headers, "month"), find_column(headers, "year")
+    if month_index is None and year_index is None:
+        yield from rows
+        return
+    # A month that is written once applies to the rows below it, until the next heading.
+    for heading, section in groupby(rows, key=lambda table_row: table_row.period):
+        month_text = ""
+        for table_row in section:
+            month_text = _get_text(table_row.row, month_index) or month_text
+            period = parse_period_cells(month_text, _get_text(table_row.row, year_index))
+            month = period.month if month_text else heading.month
+            yield replace(table_row, period=Period(month, period.year or heading.year))
+
+
+def _get_text(row: Row, index: int | None) -> str:
+    return "" if index is None else row.get_cell(index) or row.merged_texts.get(index, "")
 
 
 def _is_header(values: list[str], is_first: bool) -> bool:

@@ -6,8 +6,14 @@ from itertools import islice
 from provento.imports.amounts import parse_amount, parse_percent
 from provento.imports.dates import is_written_date, split_date
 from provento.imports.errors import CellError
-from provento.imports.headers import ColumnField, HeaderMatch, is_other_amount, match_header
-from provento.imports.keywords import is_blank, parse_entry_type, parse_status
+from provento.imports.headers import (
+    ColumnField,
+    HeaderMatch,
+    find_column,
+    is_other_amount,
+    match_header,
+)
+from provento.imports.keywords import is_blank, is_expense_type, parse_entry_type, parse_status
 from provento.imports.layouts import Layout
 from provento.imports.times import parse_time, parse_time_range
 
@@ -42,6 +48,7 @@ def _is_name(text: str) -> bool:
 _is_number = _create_check(parse_amount)
 _is_amount = _create_check(parse_percent)
 _is_status = _create_check(lambda text: parse_status(text, {}))
+_is_entry_type = _create_check(parse_entry_type)
 _CELL_CHECKS: dict[ColumnField, Callable[[str], bool]] = {
     "date": _is_date,
     "source": _is_name,
@@ -49,7 +56,8 @@ _CELL_CHECKS: dict[ColumnField, Callable[[str], bool]] = {
     "start": _create_check(parse_time),
     "end": _create_check(parse_time),
     "timeRange": _create_check(parse_time_range),
-    "type": _create_check(parse_entry_type),
+    # Mapped, the column turns expenses into row errors. Ignored, it would leave them as income.
+    "type": lambda text: _is_entry_type(text) or is_expense_type(text),
     "dueDate": lambda text: _is_date(text) and len(text) > 2,
     "status": _is_status,
     "receivedDate": is_written_date,
@@ -74,7 +82,7 @@ def suggest_mapping(layout: Layout) -> ColumnMapping:
     """Return the likeliest mapping. Each field is given to one column at most."""
     column_count = layout.count_columns()
     mapping: ColumnMapping = [None] * column_count
-    if layout.has_expenses:
+    if layout.is_excluded:
         return mapping
 
     headers = (layout.headers + [""] * column_count)[:column_count]
@@ -114,6 +122,12 @@ def suggest_mapping(layout: Layout) -> ColumnMapping:
         is_candidate = mapping[index] is None and matches.get("gross") is HeaderMatch.PARTIAL
         if is_candidate and _is_line_total(layout, mapping, index):
             mapping[mapping.index("gross")], mapping[index] = None, "gross"
+
+    received_amount_index = find_column(headers, "receivedAmount")
+    # Beside a colleague's name, `Valor pago` can be the payout.
+    can_be_payout = "colleague" in mapping and "payout" not in mapping
+    if received_amount_index is not None and samples[received_amount_index] and not can_be_payout:
+        assign_field(received_amount_index, "status")
     return mapping
 
 

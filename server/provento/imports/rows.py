@@ -6,7 +6,7 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from typing import TypeVar
 
-from provento.entries.schemas import MAX_NOTE_LENGTH
+from provento.entries.schemas import MAX_NOTE_LENGTH, EntryType
 from provento.entries.validation import MINUTES_PER_DAY
 from provento.imports.amounts import parse_amount, parse_percent
 from provento.imports.dates import (
@@ -47,6 +47,8 @@ class RowFormat:
     """What is known about a layout's rows, from the whole file and the user's options."""
 
     column_indexes: Mapping[ColumnField, int]
+    procedure_index: int | None
+    """The column that names a procedure, which gives the type of rows that have none."""
     max_cell_count: int | None
     has_status: bool
     has_source_captions: bool
@@ -94,8 +96,7 @@ class _RowParser:
         date = self._read_required("date", self._parse_service_date)
         source = self._read_source()
         gross_cents = self._read_required("gross", self._parse_gross)
-        has_times = self._has_text("timeRange", "start", "end")
-        entry_type = self._read("type", lambda text: parse_entry_type(text, has_times)) or "shift"
+        entry_type = self._read_type()
         times = self._read_times(date) if entry_type == "shift" else None
         due_date = self._read_payment_date("dueDate", date)
         payment_date = self._read_payment_date("receivedDate", date)
@@ -155,6 +156,14 @@ class _RowParser:
             return ""
         return sheet_name.strip()[:MAX_NAME_LENGTH]
 
+    def _read_type(self) -> EntryType:
+        has_times = self._has_text("timeRange", "start", "end")
+        if entry_type := self._read("type", lambda text: parse_entry_type(text, has_times)):
+            return entry_type
+        index = self._format.procedure_index
+        has_procedure = index is not None and not is_blank(self._table_row.row.get_cell(index))
+        return "procedure" if has_procedure and not has_times else "shift"
+
     def _read_times(self, date: datetime.date) -> ShiftTimes | None:
         times = self._read("timeRange", lambda text: build_shift_times(*parse_time_range(text)))
         if times or not self._has_text("start", "end"):
@@ -207,6 +216,8 @@ class _RowParser:
                 return True, parse_payment_date(date_text, self._format.date_order, date)
             if _is_amount_equal(text, gross_cents):
                 return True, None
+            if _is_amount_equal(text, 0):
+                return False, None
             raise
 
     def _parse_payout(self, text: str, gross_cents: int) -> int:

@@ -7,7 +7,7 @@ from collections.abc import Iterator
 from provento.imports.amounts import find_decimal_separators, parse_amount
 from provento.imports.dates import DateOrder, infer_date_order, is_written_date, split_date
 from provento.imports.errors import CellError
-from provento.imports.headers import ColumnField
+from provento.imports.headers import ColumnField, find_column
 from provento.imports.keywords import is_blank
 from provento.imports.layouts import Layout, TableRow
 from provento.imports.mapping import ColumnMapping
@@ -75,6 +75,7 @@ def _create_row_format(
     is_csv = layout.rows[0].sheet_name is None
     return RowFormat(
         column_indexes=indexes,
+        procedure_index=find_column(layout.headers, "procedure"),
         # In a CSV row longer than its header, an unquoted delimiter has shifted the cells.
         max_cell_count=len(layout.headers) if is_csv and layout.headers else None,
         has_status=any(get_cells("status", "receivedDate")),

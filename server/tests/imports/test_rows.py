@@ -117,3 +117,33 @@ def test_sheet_name_is_the_source_unless_it_is_a_month_or_a_default(preview_xlsx
     preview = preview_xlsx({"Santa Clara": rows, "Janeiro": rows, "Planilha1": rows})
 
     assert [row.source for row in preview.rows] == ["Santa Clara", "", ""]
+
+
+@pytest.mark.parametrize(("amount", "expected"), [("900,00", True), ("0,00", False), ("", False)])
+def test_received_amount_gives_the_status(preview_csv, amount, expected):
+    preview = preview_csv(
+        "Data;Valor;Valor recebido", f"05/01/2026;900;{amount}", "06/01/2026;800;800"
+    )
+
+    assert (preview.rows[0].has_status, preview.rows[0].is_received) == (True, expected)
+
+
+def test_partly_received_amount_is_a_question(preview_csv):
+    preview = preview_csv("Data;Valor;Valor recebido;Pago em", "05/01/2026;900;400;10/02/2026")
+
+    assert preview.questions.unknown_statuses == ["400"]
+
+
+def test_expenses_in_a_cash_book_are_row_errors(preview_csv):
+    preview = preview_csv(
+        "Data;Tipo;Valor", "05/01/2026;Receita;900", "06/01/2026;Despesa;80", "07/01/2026;Saída;50"
+    )
+
+    assert [row.gross_cents for row in preview.rows] == [90000]
+    assert [error.code for error in preview.errors] == ["unknown_type"] * 2
+
+
+def test_procedure_cell_gives_the_type(preview_csv):
+    preview = preview_csv("Data;Procedimento;Valor", "05/01/2026;Cesárea;900", "06/01/2026;;800")
+
+    assert [row.type for row in preview.rows] == ["procedure", "shift"]
