@@ -2,6 +2,7 @@ import { pullChanges } from '../src/api/endpoints/sync';
 import { buildEntry, buildSource } from '../test/builders';
 import { expect, pickFile, test } from './support';
 import {
+  MATRIX_SCHEDULE,
   MESSAGE_SCHEDULE,
   openScanScreen,
   PDF_SCHEDULE,
@@ -15,6 +16,13 @@ test.use({ now: SCHEDULE_TIME });
 
 const getProposalRows = page => page.getByTestId('proposal-row');
 const tapButton = (page, name) => page.getByRole('button', { name }).tap();
+
+async function scanAnotherFile(page, file, t) {
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Discard');
+  await tapButton(page, 'Scan schedule');
+  await scanFile(page, file, t);
+}
 
 async function listSavedEntries(account) {
   const { entries } = await pullChanges(account.api, 0);
@@ -111,11 +119,22 @@ test('the chosen name is remembered for the next scan', async ({ page, account, 
   await tapButton(page, 'Moacir Mainardi');
   await expect(getProposalRows(page)).toHaveCount(8);
 
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Discard');
-  await tapButton(page, 'Scan schedule');
-  await scanFile(page, PDF_SCHEDULE.file, t);
+  await scanAnotherFile(page, PDF_SCHEDULE.file, t);
   await expect(getProposalRows(page)).toHaveCount(8);
+});
+
+test('the display name is used where the remembered one is absent', async ({
+  page,
+  account,
+  t,
+}) => {
+  await openScanScreen(page, account, MATRIX_SCHEDULE.name, t);
+  await scanFile(page, PDF_SCHEDULE.file, t);
+  await tapButton(page, 'Moacir Mainardi');
+  await expect(getProposalRows(page)).toHaveCount(8);
+
+  await scanAnotherFile(page, MATRIX_SCHEDULE.file, t);
+  await expect(getProposalRows(page)).toHaveCount(9);
 });
 
 test('the name can be changed to another on the schedule', async ({ page, account, t }) => {

@@ -21,6 +21,11 @@ export const PDF_SCHEDULE = {
   file: path.join(SAMPLE_DIRECTORY, 'week_blocks.pdf'),
   name: 'Moacir Mainardi',
 };
+/** A photo of another team's roster, with nine shifts of `name`. */
+export const MATRIX_SCHEDULE = {
+  file: path.join(SAMPLE_DIRECTORY, 'code_matrix_photo.jpg'),
+  name: 'Júlia Coutinho',
+};
 
 export async function openScanScreen(
   page: Page,

@@ -1,5 +1,7 @@
 """Whose shift a line is. The user is Ana Souza, and March 2027 starts on a Monday."""
 
+from itertools import pairwise
+
 import pytest
 
 from tests.scans.pages import read_proposals, read_shifts
@@ -28,10 +30,11 @@ def test_heading_does_not_make_a_roster_personal(heading):
     assert read_shifts(f"{heading}\n{SMALL_TEAM}") == ["2027-03-06 07:00-19:00"]
 
 
-def test_team_without_the_user_proposes_nothing():
+@pytest.mark.parametrize("heading", ["Confiram seus plantões", "Minha gente, segue a escala"])
+def test_team_without_the_user_proposes_nothing(heading):
     lines = [f"0{day}/03 7h-19h {name}" for day, name in enumerate(COLLEAGUES, 1)]
 
-    assert read_shifts("\n".join(["Confiram seus plantões", *lines])) == []
+    assert read_shifts("\n".join([heading, *lines])) == []
 
 
 def test_first_person_heading_makes_the_names_hospitals():
@@ -65,6 +68,43 @@ def test_each_date_of_a_line_keeps_its_own_period():
     page = "Escala\nAna Souza: 05/03 SD, 09/03 SN\nRui Melo: 06/03 SN, 10/03 SD"
 
     assert read_shifts(page) == ["2027-03-05 07:00-19:00", "2027-03-09 19:00-07:00"]
+
+
+def test_name_on_the_line_above_its_date_heads_nothing():
+    rows = [
+        f"         {first:13}{second}\n0{day}/03\n{'_' * 36}"
+        for day, (first, second) in enumerate(pairwise(["Rui Melo", "Ana Souza", "Bia Prado"]), 5)
+    ]
+    page = "\n".join(["Data     Diurno       Noturno", "_" * 36, *rows])
+
+    assert read_shifts(page) == ["2027-03-05 19:00-07:00", "2027-03-06 07:00-19:00"]
+
+
+def test_code_p_takes_the_hours_of_its_row():
+    page = """
+        Escala de março de 2027
+        Nome         Horário    1    2    3    4    5    6    7    8    9    10
+        Rui Melo     7h-19h     P         P
+        Ana Souza    19h-7h          P
+    """
+    assert read_shifts(page) == ["2027-03-02 19:00-07:00"]
+
+
+def test_name_merged_over_rows_takes_the_marks_of_each():
+    page = """
+        Escala de março de 2027
+        Nome         Turno      1    2    3    4    5    6    7    8    9    10
+        _______________________________________________________________________
+                     Manhã      X
+        Ana Souza    Tarde
+                     Noite                X
+        _______________________________________________________________________
+                     Manhã           X
+        Rui Melo     Tarde      X
+                     Noite      X
+        _______________________________________________________________________
+    """
+    assert read_shifts(page) == ["2027-03-01 07:00-13:00", "2027-03-03 19:00-07:00"]
 
 
 def test_date_of_another_year_is_dropped():

@@ -43,8 +43,8 @@ def measure_row_spans(labels: Sequence[Box], items: Sequence[Box], rules: Rules)
     # A band of one line may be the only labelled line of an unmerged group, so it is no limit.
     is_merged = any(
         ruled and max(inner) - min(inner) > height / 2
-        for ruled, band in zip(is_ruled, bands, strict=True)
-        if (inner := [line for line in lines if band.contains(line)])
+        for ruled, band, center in zip(is_ruled, bands, centers, strict=True)
+        for inner in [[center, *(line for line in lines if band.contains(line))]]
     )
     if not is_merged:
         return spans

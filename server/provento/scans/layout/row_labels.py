@@ -40,7 +40,10 @@ class RowLabels:
         """Keep a name to its own row, so that it never takes the codes of an unread name."""
         band = self._rules.find_cell_y(name)
         is_alone = sum(band.contains(other.y.center) for other in names) == 1
-        return band if is_alone and band.length < 3.2 * name.y.length else name.y
+        # A name in the middle of a taller band is a cell merged over that physician's rows.
+        is_centered = abs(band.center - name.y.center) < 0.3 * name.y.length
+        max_line_count = 8 if is_centered else 3.2
+        return band if is_alone and band.length < max_line_count * name.y.length else name.y
 
     def _is_merged_cell(self, token: Token, cell: Span, first_label: Token) -> bool:
         """Tell whether `token` is the one line of a cell that spans several ruled labels."""

@@ -6,14 +6,16 @@ from provento.scans.notation.text import WORD_END, WORD_START, match_words
 
 TITLE_PATTERN = match_words("dra?|drº|doutora?|prof[aº]?|enf[aº]?|sra?") + r"(?:\(a\))?\.?"
 SCHEDULE_PATTERN = match_words("escalas?|planto(?:es|nistas?)|plantao|turnos?|agenda")
-FIRST_PERSON_PATTERN = match_words("meus?|minhas?")
+FIRST_PERSON_PATTERN = rf"{WORD_START}(?:meus?|minhas?) (?:proxim\w+ )?{SCHEDULE_PATTERN}"
 # On its own, "pessoal" greets the team or names the personnel department.
 PERSONAL_HEADING_PATTERN = match_words(
-    f"{FIRST_PERSON_PATTERN}|seus|suas?|teus|individual|(?:escala|agenda) pessoal"
+    "meus?|minhas?|seus|suas?|teus|individual|(?:escala|agenda) pessoal"
 )
 VACANCY_PATTERN = match_words("vag[oa]|descoberto|disponivel|em aberto|a definir")
 SOURCE_COLUMN_PATTERN = match_words("local|hospital|unidade|institui[cç]ao|onde|estabelecimento")
-PERSON_COLUMN_PATTERN = match_words("nomes?|medic[oa]s?|plantonistas?|profissiona(?:l|is)|crm")
+PERSON_COLUMN_PATTERN = match_words(
+    "nomes?|medic[oa]s?|plantonistas?|profissiona(?:l|is)|crm|prestador|cooperado|colaborador"
+)
 
 # The rest of a cell after one of these words holds dates and names that are not shifts.
 REMARK_PATTERN = (

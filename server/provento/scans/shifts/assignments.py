@@ -117,12 +117,19 @@ def _list_coded(day: Day, headings: Headings) -> Iterator[Assignment]:
             continue
         name = max(names, key=has_title)
         source_text = headings.find_source_text(day)
-        is_mark = token.kind is Kind.MARK
-        periods = day.headers.find_headers(token, *PERIOD_KINDS) if is_mark else [token]
+        periods = _find_coded_periods(token, day)
         if not periods:
             yield Assignment(name.text, day.date, None, source_text)
         for hours in combine_periods(periods):
             yield Assignment(name.text, day.date, hours, source_text)
+
+
+def _find_coded_periods(token: Token, day: Day) -> list[Token]:
+    if token.kind is Kind.MARK:
+        return day.headers.find_headers(token, *PERIOD_KINDS)
+    # In a row that states its hours, "P" (plantão) only marks the day.
+    row_hours = day.headers.find_headers(token, Kind.HOURS) if token.folded == "p" else []
+    return [hours for hours in row_hours if hours.row_index == token.row_index] or [token]
 
 
 def _find_value(row: list[Token]) -> int | None:

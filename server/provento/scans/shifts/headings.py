@@ -7,6 +7,7 @@ from provento.scans.layout.days import Day
 from provento.scans.layout.sheet import Sheet
 from provento.scans.layout.tokens import Kind, Token, group_by_row, has_title, select_tokens
 from provento.scans.notation import vocabulary
+from provento.scans.notation.text import fold_text
 
 MAX_OWNER_ROW_DISTANCE = 4
 
@@ -38,6 +39,11 @@ class Headings:
     def mentions(self, pattern: str) -> bool:
         """Tell whether a label above the first date matches `pattern`."""
         return any(re.search(pattern, t.folded) for t in select_tokens(self._above, Kind.LABEL))
+
+    def is_first_person(self) -> bool:
+        """Tell whether the heading is the user's own, as "Meus plantões" is."""
+        texts = (fold_text(self._sheet.get_cell_text(token)) for token in self._above)
+        return any(re.search(vocabulary.FIRST_PERSON_PATTERN, text) for text in texts)
 
     def has_column(self, pattern: str) -> bool:
         """Tell whether a label that matches `pattern` heads a column, unlike "Local: UPA Sul"."""

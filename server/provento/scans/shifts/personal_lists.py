@@ -38,7 +38,7 @@ def is_personal_list(days: list[Day], headings: Headings) -> bool:
     titled_count = sum(any(map(has_title, day_names)) for day_names in names)
     if titled_count > len(names) / 3:
         return False
-    if headings.mentions(vocabulary.FIRST_PERSON_PATTERN):
+    if headings.is_first_person():
         return True
     if person_count >= MIN_TEAM_SIZE or headings.has_column(vocabulary.PERSON_COLUMN_PATTERN):
         return False

@@ -6,7 +6,6 @@ from itertools import pairwise
 from provento.scans.layout.days import Day
 from provento.scans.layout.sheet import Sheet
 from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
-from provento.scans.notation import vocabulary
 from provento.scans.shifts.headings import Headings
 from provento.scans.shifts.personal_lists import may_be_person
 
@@ -26,7 +25,7 @@ def split_by_physician(
         for name in select_tokens(row, Kind.NAME)[:1]
         if may_be_person(name.text)
     ]
-    if headings.mentions(vocabulary.FIRST_PERSON_PATTERN) or not _are_section_headings(names, days):
+    if headings.is_first_person() or not _are_section_headings(names, days):
         return []
     edges = [*(name.row_index for name in names), len(sheet.rows)]
     return [
@@ -44,11 +43,11 @@ def split_by_physician(
 
 def _are_section_headings(names: list[Token], days: list[Day]) -> bool:
     """Tell names that precede their dates from names that follow them, as in "05/03", "Ana"."""
-    if len(names) < 2 or names[0].row_index > min(day.row_index for day in days):
+    # With a name for every date, the names are cells whose first line is above their date's.
+    if not 1 < len(names) < len(days) or names[0].row_index > min(day.row_index for day in days):
         return False
-    heading_indexes = {name.row_index for name in names}
     return all(
-        name.row_index in heading_indexes or not may_be_person(name.text)
+        name in names or not may_be_person(name.text)
         for day in days
         for name in select_tokens(day.tokens, Kind.NAME)
     )
