@@ -98,7 +98,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
   },
   detail: {
-    minWidth: '32%',
+    minWidth: '28%',
     maxWidth: '100%',
     flexGrow: 1,
     paddingHorizontal: 6,

@@ -4,7 +4,7 @@ import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { spacing } from '../../../theme';
 
 /** Fits the leading mark and the largest amount. */
-const MIN_ROW_WIDTH = 196;
+const MIN_ROW_WIDTH = 190;
 
 interface ButtonRowProps extends Omit<ListRowProps, 'action'> {
   button: Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'onPress'>;
