@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { type RowMap, SwipeListView, SwipeRow } from 'react-native-swipe-list-view';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
@@ -19,9 +26,8 @@ declare module 'react-native-swipe-list-view' {
   }
 }
 
-/** About one screen below the list's header. A section is at least three cells. */
-const INITIAL_SECTION_COUNT = 4;
-const INITIAL_CELL_COUNT = 3 * INITIAL_SECTION_COUNT;
+/** About one screen below the list's header. */
+const INITIAL_ROW_COUNT = 4;
 /** With the library's 2 dp, the swipe takes over a tap whose finger moves slightly. */
 const TOUCH_SLOP = 8;
 
@@ -37,14 +43,55 @@ export interface SwipeSection<Item> {
   data: Item[];
 }
 
+interface SectionHeading {
+  title: string;
+  summary: string;
+}
+
 interface SwipeListProps<Item> {
   /** The month that `sections` are for. */
   month: Month;
   sections: SwipeSection<Item>[];
   header: ReactElement;
   emptyState: ReactElement;
-  describeSection(section: SwipeSection<Item>): { title: string; summary: string };
+  describeSection(section: SwipeSection<Item>): SectionHeading;
   renderRow(item: Item, onPress: () => void): ReactNode;
+}
+
+interface Cell<Item> {
+  item: Item;
+  section: SwipeSection<Item>;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Most days have one entry, for which a `SectionList` would mount and measure three cells. */
+function toCells<Item>(sections: SwipeSection<Item>[]): Cell<Item>[] {
+  return sections.flatMap(section =>
+    section.data.map((item, index, items) => ({
+      item,
+      section,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    })),
+  );
+}
+
+type SwipeCellProps = ComponentProps<typeof SwipeRow> & { heading?: SectionHeading };
+
+/** `rowProps` include the ref and the callbacks that `SwipeListView` adds to each rendered item. */
+function SwipeCell({ heading, ...rowProps }: SwipeCellProps) {
+  const styles = useStyles();
+  return (
+    <>
+      {heading && (
+        <View style={styles.sectionHeader}>
+          <SectionHeader {...heading} />
+        </View>
+      )}
+      <SwipeRow {...rowProps} />
+    </>
+  );
 }
 
 /** `SwipeRow` wraps the `onPress` of its direct child, so that a press also closes the open row. */
@@ -71,7 +118,7 @@ export function SwipeList<Item extends SwipeItem>({
   // A new month replaces every mounted row, so its first frame has only those that are in view.
   const isNewMonth = useDeferredValue(month) !== month;
 
-  function renderActions({ key, entry, openInstallment }: Item, rows: RowMap<Item>) {
+  function renderActions({ key, entry, openInstallment }: Item, rows: RowMap<Cell<Item>>) {
     function closeRow() {
       rows[key]?.closeRow();
       setSwipedKey(null);
@@ -93,55 +140,43 @@ export function SwipeList<Item extends SwipeItem>({
     );
   }
 
-  const lastKeys = useMemo(
-    () => new Set(sections.map(({ data }) => data[data.length - 1].key)),
-    [sections],
-  );
+  const cells = useMemo(() => toCells(sections), [sections]);
 
   return (
-    <SwipeListView<Item>
-      useSectionList
-      sections={isNewMonth ? sections.slice(0, INITIAL_SECTION_COUNT) : sections}
-      keyExtractor={item => item.key}
+    <SwipeListView<Cell<Item>>
+      data={isNewMonth ? cells.slice(0, INITIAL_ROW_COUNT) : cells}
+      keyExtractor={cell => cell.item.key}
       extraData={swipedKey}
       closeOnRowBeginSwipe
       swipeGestureBegan={setSwipedKey}
-      initialNumToRender={INITIAL_CELL_COUNT}
-      windowSize={7}
-      stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={INITIAL_ROW_COUNT}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <SectionHeader {...describeSection(section as SwipeSection<Item>)} />
-        </View>
-      )}
-      renderItem={({ item, index }, rows) => {
+      renderItem={({ item: { item, section, isFirst, isLast } }, rows) => {
         const openValue = -SWIPE_ACTION_WIDTH * (item.openInstallment ? 2 : 1);
         return (
-          <SwipeRow
+          <SwipeCell
+            heading={isFirst ? describeSection(section) : undefined}
             disableRightSwipe
             disableHiddenLayoutCalculation
             rightOpenValue={openValue}
             stopRightSwipe={openValue}
             swipeToOpenPercent={25}
             directionalDistanceChangeThreshold={TOUCH_SLOP}
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              lastKeys.has(item.key) && styles.lastRow,
-            ]}
+            style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
           >
             {item.key === swipedKey ? renderActions(item, rows) : <View />}
             <RowFace
               onPress={() => navigation.navigate('EntryDetail', { entryId: item.entry.id })}
               render={onPress => renderRow(item, onPress)}
             />
-          </SwipeRow>
+          </SwipeCell>
         );
       }}
     />
