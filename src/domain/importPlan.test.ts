@@ -70,9 +70,15 @@ describe('createImportedEntry', () => {
 
 describe('planImport', () => {
   it('sets aside a row that the entry form would refuse', () => {
-    const plan = planRows([{ date: '2099-12-20' }]);
+    const plan = planRows([{ note: 'x'.repeat(2001) }]);
 
-    expect(plan).toMatchObject({ entries: [], invalidRows: [{ date: '2099-12-20' }] });
+    expect(plan).toMatchObject({ entries: [], invalidRows: [{ cause: 'invalidEntry' }] });
+  });
+
+  it('sets aside a row with a mistyped year', () => {
+    const plan = planRows([{ date: '2062-03-05' }]);
+
+    expect(plan).toMatchObject({ entries: [], invalidRows: [{ cause: 'dateTooFarAhead' }] });
   });
 });
 

@@ -1,7 +1,9 @@
 import { sumBy } from './collections';
+import { addMonths } from './dates';
 import { createDraft, createEntry, type EntryDraft } from './entryDraft';
 import { validateDraft } from './entryValidation';
 import type { ImportRow } from './importRows';
+import { MAX_SERIES_MONTHS } from './limits';
 import { getOwnShareCents } from './ownShare';
 import { createPayout, getPayoutTotalCents } from './payouts';
 import { createReceipt } from './receipts';
@@ -29,8 +31,8 @@ export interface PlannedEntry {
 
 export interface ImportPlan {
   entries: PlannedEntry[];
-  /** Rows that the entry form would refuse, such as one whose due date falls after 2099. */
-  invalidRows: ImportRow[];
+  /** Rows that the entry form would refuse, or dated so far ahead that the year is a typo. */
+  invalidRows: { row: ImportRow; cause: 'invalidEntry' | 'dateTooFarAhead' }[];
 }
 
 export interface ImportSummary {
@@ -113,14 +115,17 @@ function planEntry(row: ImportRow, source: Source, context: ImportContext): Plan
 /** Plans an entry for each row. Throws if a row has no source. */
 export function planImport(rows: readonly ImportRow[], context: ImportContext): ImportPlan {
   const plan: ImportPlan = { entries: [], invalidRows: [] };
+  const latestDate = addMonths(context.today, MAX_SERIES_MONTHS);
   for (const row of rows) {
     const source = context.getSource(row);
     if (!source) {
       throw new Error(`Row ${row.rowNumber} has no source`);
     }
     const planned = planEntry(row, source, context);
-    if (validateDraft(planned.draft).length > 0) {
-      plan.invalidRows.push(row);
+    if (row.date > latestDate) {
+      plan.invalidRows.push({ row, cause: 'dateTooFarAhead' });
+    } else if (validateDraft(planned.draft).length > 0) {
+      plan.invalidRows.push({ row, cause: 'invalidEntry' });
     } else {
       plan.entries.push(planned);
     }

@@ -125,6 +125,7 @@ export const imports = {
     row: 'Row {{rowNumber}}',
     sheetRow: '{{sheet}}, row {{rowNumber}}',
     hint: 'These rows are left out. Fix them and import the file again: nothing is added twice.',
+    dateTooFarAhead: 'The date is more than 12 months ahead. Check its year.',
     invalidEntry: 'The due date is after 2099, or a name or note is too long.',
     unmappedRows_one: '{{count}} row is left out: its table has no date or value column.',
     unmappedRows_other: '{{count}} rows are left out: their table has no date or value column.',

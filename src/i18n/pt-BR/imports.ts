@@ -127,6 +127,7 @@ export const imports: typeof english = {
     row: 'Linha {{rowNumber}}',
     sheetRow: '{{sheet}}, linha {{rowNumber}}',
     hint: 'Estas linhas ficam de fora. Corrija-as e importe de novo: nada entra duas vezes.',
+    dateTooFarAhead: 'A data está mais de 12 meses à frente. Confira o ano.',
     invalidEntry: 'O vencimento passa de 2099, ou um nome ou observação é longo demais.',
     unmappedRows_one: '{{count}} linha fica de fora: a tabela não tem coluna de data ou de valor.',
     unmappedRows_other:

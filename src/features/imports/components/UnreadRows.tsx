@@ -29,7 +29,7 @@ export function UnreadRows({ preview, invalidRows }: UnreadRowsProps) {
 
   const problems = [
     ...preview.errors.map(error => ({ location: error, cause: describeError(error) })),
-    ...invalidRows.map(row => ({ location: row, cause: t('unread.invalidEntry') })),
+    ...invalidRows.map(({ row, cause }) => ({ location: row, cause: t(`unread.${cause}`) })),
   ];
 
   return (

@@ -7,8 +7,6 @@ import { buildImportRow } from '../../../../test/importBuilders';
 import { App } from '../../../App';
 import { useLedgerStore } from '../../../store/ledgerStore';
 
-jest.setTimeout(60_000);
-
 const WAIT_OPTIONS = { timeout: 15_000 };
 
 async function pressButton(name: string | RegExp) {
