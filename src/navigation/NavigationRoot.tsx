@@ -14,7 +14,7 @@ export function NavigationRoot() {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const isSheetOpen = useIsSheetOpen();
-  const isRestoringSession = useSessionStore(state => state.status === 'restoring');
+  const sessionStatus = useSessionStore(state => state.status);
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -23,8 +23,9 @@ export function NavigationRoot() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      {!isRestoringSession && (
-        <View style={styles.layer}>
+      {sessionStatus !== 'restoring' && (
+        // The key closes every dialog, sheet and toast when a session starts or ends.
+        <View key={sessionStatus} style={styles.layer}>
           <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
             <ConfirmProvider>
               <BottomSheetModalProvider>

@@ -3,5 +3,5 @@ import type { ComponentType } from 'react';
 
 /** A feature's screens by route name. */
 export type ScreenMap<ParamList extends ParamListBase> = {
-  [Name in keyof ParamList]?: ComponentType<{ route: RouteProp<ParamList, Name> }>;
+  [Name in keyof ParamList]: ComponentType<{ route: RouteProp<ParamList, Name> }>;
 };

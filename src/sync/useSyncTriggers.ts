@@ -9,6 +9,8 @@ function useIsForeground(): boolean {
   const [appState, setAppState] = useState(AppState.currentState);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', setAppState);
+    // The state can change between the first render and this subscription.
+    setAppState(AppState.currentState);
     return () => subscription.remove();
   }, []);
   return appState !== 'background';

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
@@ -10,7 +9,6 @@ import { PasswordField } from '../../../components/form/PasswordField';
 import { Logo } from '../../../components/Logo';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { hideToast } from '../../../components/Toast';
 import { useOnlineForm } from '../../../hooks/useOnlineForm';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSessionStore } from '../../../store/sessionStore';
@@ -30,9 +28,6 @@ export function WelcomeScreen() {
     defaultValues: { email: '', password: '' },
     onSubmit: async credentials => startSession(await signIn(api, credentials)),
   });
-
-  // A toast of the ended session can show an amount, and its Undo has no ledger to write to.
-  useEffect(hideToast, []);
 
   return (
     <Screen>
