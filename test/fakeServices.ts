@@ -30,7 +30,7 @@ export function createFakeStorage() {
   };
 }
 
-export function createFakeTokenStorage(initialToken: string | null = null) {
+function createFakeTokenStorage(initialToken: string | null = null) {
   let token = initialToken;
   return {
     getToken: async () => token,
@@ -43,7 +43,7 @@ export function createFakeTokenStorage(initialToken: string | null = null) {
   };
 }
 
-export function createFakeNetwork() {
+function createFakeNetwork() {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
   return {

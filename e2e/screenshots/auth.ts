@@ -1,6 +1,6 @@
-import { createUniqueEmail, openApp, scene } from '../support';
+import { createUniqueEmail, openApp, defineScene } from '../support';
 
-scene('welcome', async ({ page, t, capture }) => {
+defineScene('welcome', async ({ page, t, capture }) => {
   await openApp(page);
   await capture('empty');
   await page.getByRole('textbox', { name: t('auth:email') }).fill(createUniqueEmail());
@@ -9,7 +9,7 @@ scene('welcome', async ({ page, t, capture }) => {
   await page.getByRole('alert').waitFor();
 });
 
-scene('onboarding', async ({ page, t, capture }) => {
+defineScene('onboarding', async ({ page, t, capture }) => {
   await openApp(page);
   const signUpButton = page.getByRole('button', { name: t('auth:signUp') });
   await signUpButton.tap();
@@ -22,7 +22,7 @@ scene('onboarding', async ({ page, t, capture }) => {
   await page.getByText(t('onboarding:title')).waitFor();
 });
 
-scene('password-reset', async ({ page, t, capture }) => {
+defineScene('password-reset', async ({ page, t, capture }) => {
   await openApp(page);
   await page.getByRole('textbox', { name: t('auth:email') }).fill(createUniqueEmail());
   await page.getByRole('button', { name: t('auth:forgotPassword') }).tap();

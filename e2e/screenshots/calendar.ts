@@ -1,7 +1,7 @@
-import { createAccount, createDemoAccount, openApp, scene } from '../support';
+import { createAccount, createDemoAccount, openApp, defineScene } from '../support';
 import { createExtremeAccount } from '../support/extremeAccount';
 
-scene('calendar', async ({ page, t, today, capture }) => {
+defineScene('calendar', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
   await page.getByRole('button', { name: t('calendar:export.title') }).tap();
@@ -13,7 +13,7 @@ scene('calendar', async ({ page, t, today, capture }) => {
   await page.getByTestId('shift-dot').nth(5).tap();
 });
 
-scene('calendar-empty', async ({ page, t, capture }) => {
+defineScene('calendar-empty', async ({ page, t, capture }) => {
   await openApp(page, await createAccount());
   await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
   await page.getByRole('button', { name: t('calendar:export.title') }).tap();
@@ -21,7 +21,7 @@ scene('calendar-empty', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('common:close') }).tap();
 });
 
-scene('calendar-extreme', async ({ page, t, today }) => {
+defineScene('calendar-extreme', async ({ page, t, today }) => {
   await openApp(page, await createExtremeAccount(today));
   await page.getByRole('tab', { name: t('common:tabs.calendar') }).tap();
   await page.getByTestId('entry-row').filter({ visible: true }).first().scrollIntoViewIfNeeded();

@@ -1,12 +1,12 @@
-import { createDemoAccount, openApp, scene } from '../support';
+import { createDemoAccount, openApp, defineScene } from '../support';
 import { createExtremeAccount } from '../support/extremeAccount';
 
-scene('colleagues', async ({ page, t, today }) => {
+defineScene('colleagues', async ({ page, t, today }) => {
   await openApp(page, await createDemoAccount(today));
   await page.getByRole('button', { name: t('dashboard:owedToColleagues') }).tap();
 });
 
-scene('colleagues-paid', async ({ page, t, today, capture }) => {
+defineScene('colleagues-paid', async ({ page, t, today, capture }) => {
   await openApp(page, await createExtremeAccount(today));
   await page.getByRole('button', { name: t('dashboard:owedToColleagues') }).tap();
   await capture('extreme');

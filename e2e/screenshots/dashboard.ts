@@ -1,7 +1,7 @@
-import { createAccount, createDemoAccount, getApiUrl, openApp, scene } from '../support';
+import { createAccount, createDemoAccount, getApiUrl, openApp, defineScene } from '../support';
 import { createExtremeAccount } from '../support/extremeAccount';
 
-scene('dashboard', async ({ page, t, today, capture }) => {
+defineScene('dashboard', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await page.getByTestId('entry-row').last().scrollIntoViewIfNeeded();
   await capture('bottom');
@@ -14,12 +14,12 @@ scene('dashboard', async ({ page, t, today, capture }) => {
   await page.getByRole('button', { name: t('common:close') }).tap();
 });
 
-scene('dashboard-empty', async ({ page, t }) => {
+defineScene('dashboard-empty', async ({ page, t }) => {
   await openApp(page, await createAccount());
   await page.getByText(t('dashboard:empty.title')).waitFor();
 });
 
-scene('dashboard-extreme', async ({ page, t, today, capture }) => {
+defineScene('dashboard-extreme', async ({ page, t, today, capture }) => {
   await openApp(page, await createExtremeAccount(today));
   await page.getByTestId('source-chart').waitFor();
   await capture('top');
@@ -29,7 +29,7 @@ scene('dashboard-extreme', async ({ page, t, today, capture }) => {
   await page.getByText(t('dashboard:chart.empty')).waitFor();
 });
 
-scene('dashboard-loading', async ({ page, t, capture }) => {
+defineScene('dashboard-loading', async ({ page, t, capture }) => {
   // A route that is never fulfilled keeps the first sync pending.
   await page.route(`${getApiUrl()}/sync/pull*`, () => {});
   await openApp(page, await createAccount());
@@ -45,7 +45,7 @@ scene('dashboard-loading', async ({ page, t, capture }) => {
   await page.getByRole('tab', { name: t('common:tabs.dashboard') }).tap();
 });
 
-scene('dashboard-offline', async ({ page, t, today, capture }) => {
+defineScene('dashboard-offline', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await page.getByTestId('source-chart').waitFor();
   await page.context().setOffline(true);

@@ -8,7 +8,7 @@ import {
   buildSource,
   createTestId,
 } from '../../test/builders';
-import { createAccount, createDemoAccount, openApp, scene, swipe } from '../support';
+import { createAccount, createDemoAccount, openApp, defineScene, swipe } from '../support';
 import { getEntryRows } from '../support/entryForm';
 
 const LONG_NAME =
@@ -43,7 +43,7 @@ function buildProcedure(today, amountCents, colleagueName) {
   });
 }
 
-scene('entries', async ({ page, t, today, capture }) => {
+defineScene('entries', async ({ page, t, today, capture }) => {
   await openEntries(page, t, await createDemoAccount(today));
   await tapButton(page, t('common:previousMonth'));
   await capture('month');
@@ -62,9 +62,9 @@ scene('entries', async ({ page, t, today, capture }) => {
   await tapButton(page, `${t('entries:source')}:`);
 });
 
-scene('entries-empty', async ({ page, t }) => openEntries(page, t, await createAccount()));
+defineScene('entries-empty', async ({ page, t }) => openEntries(page, t, await createAccount()));
 
-scene('due-items', async ({ page, t, today, capture }) => {
+defineScene('due-items', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await tapButton(page, `${t('common:statuses.toReceive')}:`);
   await capture('to-receive');
@@ -73,7 +73,7 @@ scene('due-items', async ({ page, t, today, capture }) => {
   await tapButton(page, t('common:nextMonth'));
 });
 
-scene('entry-form', async ({ page, t, today, capture }) => {
+defineScene('entry-form', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await tapButton(page, t('dashboard:actions.add'));
   await capture('new');
@@ -93,13 +93,13 @@ scene('entry-form', async ({ page, t, today, capture }) => {
   await tapButton(page, t('entries:repeat.apply'));
 });
 
-scene('entry-form-errors', async ({ page, t }) => {
+defineScene('entry-form-errors', async ({ page, t }) => {
   await openEntries(page, t, await createAccount());
   await tapButton(page, t('common:addEntry'));
   await tapButton(page, t('common:save'));
 });
 
-scene('entry-detail', async ({ page, t, today }) => {
+defineScene('entry-detail', async ({ page, t, today }) => {
   await openEntries(
     page,
     t,
@@ -108,7 +108,7 @@ scene('entry-detail', async ({ page, t, today }) => {
   await getEntryRows(page).tap();
 });
 
-scene('entry-series', async ({ page, t, today, capture }) => {
+defineScene('entry-series', async ({ page, t, today, capture }) => {
   const seriesId = createTestId();
   const entries = [0, 35].map(dayCount =>
     buildEntry({
@@ -123,7 +123,7 @@ scene('entry-series', async ({ page, t, today, capture }) => {
   await tapButton(page, t('entries:detail.delete'));
 });
 
-scene('entry-limits', async ({ page, t, today, capture }) => {
+defineScene('entry-limits', async ({ page, t, today, capture }) => {
   const entry = { ...buildProcedure(today, 333333333, LONG_NAME), method: 'payslip' as const };
   await openEntries(page, t, await createAccountWith([entry], buildSource({ name: LONG_NAME })));
   await getEntryRows(page).scrollIntoViewIfNeeded();

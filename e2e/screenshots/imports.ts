@@ -1,5 +1,5 @@
 import { buildEntry, buildSource } from '../../test/builders';
-import { createAccount, openApp, scene } from '../support';
+import { createAccount, openApp, defineScene } from '../support';
 import { createCsv, openImport, pickSpreadsheet, tapContinue } from '../support/spreadsheets';
 
 const LONG_NAME =
@@ -15,7 +15,7 @@ async function openPickStep(page, t) {
   await openImport(page, t);
 }
 
-scene('import-pick', async ({ page, t, capture }) => {
+defineScene('import-pick', async ({ page, t, capture }) => {
   await openPickStep(page, t);
   await capture('start');
   await pickSpreadsheet(page, t, createCsv(['Anotações']));
@@ -26,14 +26,14 @@ scene('import-pick', async ({ page, t, capture }) => {
   await page.getByText(t('imports:pick.reading')).waitFor();
 });
 
-scene('import-offline', async ({ page, t }) => {
+defineScene('import-offline', async ({ page, t }) => {
   await openPickStep(page, t);
   await page.getByRole('button', { name: t('imports:pick.choose') }).waitFor();
   await page.context().setOffline(true);
   await page.getByText(t('imports:pick.offline')).waitFor();
 });
 
-scene('import-steps', async ({ page, t, capture }) => {
+defineScene('import-steps', async ({ page, t, capture }) => {
   await openPickStep(page, t);
   const lines = [
     'Data;Local;Horário;Valor (R$);Pago?;Repasse;Leito',
@@ -64,7 +64,7 @@ scene('import-steps', async ({ page, t, capture }) => {
   await page.getByText(t('imports:result.sent')).waitFor();
 });
 
-scene('import-file-questions', async ({ page, t }) => {
+defineScene('import-file-questions', async ({ page, t }) => {
   await openPickStep(page, t);
   const lines = [
     'Data;Valor;Situação',
@@ -77,7 +77,7 @@ scene('import-file-questions', async ({ page, t }) => {
   await page.getByText(t('imports:fileQuestions.year.hint')).waitFor();
 });
 
-scene('import-nothing-new', async ({ page, t }) => {
+defineScene('import-nothing-new', async ({ page, t }) => {
   await openPickStep(page, t);
   await pickSpreadsheet(
     page,

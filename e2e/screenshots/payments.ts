@@ -1,7 +1,7 @@
 import { createRange } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { buildEntry, buildPayout, buildReceipt, buildSource } from '../../test/builders';
-import { createAccount, createDemoAccount, openApp, scene } from '../support';
+import { createAccount, createDemoAccount, openApp, defineScene } from '../support';
 import { LONG_SOURCE_NAME } from '../support/extremeAccount';
 import { deleteEntryRemotely } from '../support/remoteChanges';
 
@@ -15,7 +15,7 @@ async function openLedger(page, entries, source = buildSource()) {
   return account;
 }
 
-scene('record-payment', async ({ page, t, today, capture }) => {
+defineScene('record-payment', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await tapButton(page, t('dashboard:actions.payment'));
   await capture('sources');
@@ -25,7 +25,7 @@ scene('record-payment', async ({ page, t, today, capture }) => {
     .tap();
 });
 
-scene('record-payment-difference', async ({ page, t, today, capture }) => {
+defineScene('record-payment-difference', async ({ page, t, today, capture }) => {
   const entries = createRange(12).map(index =>
     buildEntry({ serviceDate: addDays(today, index - 45), dueDate: addDays(today, -3) }),
   );
@@ -40,7 +40,7 @@ scene('record-payment-difference', async ({ page, t, today, capture }) => {
   await fillField(page, t('payments:deductions.irrfCents'), '216,00');
 });
 
-scene('payments-empty', async ({ page, t, today, capture }) => {
+defineScene('payments-empty', async ({ page, t, today, capture }) => {
   const receipts = [buildReceipt({ receivedAt: today })];
   await openLedger(page, [buildEntry({ serviceDate: today, dueDate: today, receipts })]);
   await tapButton(page, t('dashboard:actions.payment'));
@@ -48,13 +48,13 @@ scene('payments-empty', async ({ page, t, today, capture }) => {
   await tapButton(page, t('payments:late.title'));
 });
 
-scene('late-payments', async ({ page, t, today }) => {
+defineScene('late-payments', async ({ page, t, today }) => {
   await openApp(page, await createDemoAccount(today));
   await tapButton(page, t('dashboard:actions.payment'));
   await tapButton(page, t('payments:late.title'));
 });
 
-scene('payments-extreme', async ({ page, t, today, capture }) => {
+defineScene('payments-extreme', async ({ page, t, today, capture }) => {
   const entry = buildEntry({
     type: 'procedure',
     serviceDate: addDays(today, -400),
@@ -67,7 +67,7 @@ scene('payments-extreme', async ({ page, t, today, capture }) => {
   await tapButton(page, t('payments:late.title'));
 });
 
-scene('receipts-missing', async ({ page, t, today }) => {
+defineScene('receipts-missing', async ({ page, t, today }) => {
   const entry = buildEntry({ serviceDate: today, dueDate: today });
   const account = await openLedger(page, [entry]);
   await page.getByRole('tab', { name: t('common:tabs.entries') }).tap();
@@ -77,7 +77,7 @@ scene('receipts-missing', async ({ page, t, today }) => {
   await page.getByText(t('payments:receipts.missingTitle')).filter({ visible: true }).waitFor();
 });
 
-scene('receipts', async ({ page, t, today, capture }) => {
+defineScene('receipts', async ({ page, t, today, capture }) => {
   const receipts = [
     buildReceipt({ receivedAt: today, settledCents: 70000, irrfCents: 1050, inssCents: 7700 }),
   ];

@@ -1,5 +1,5 @@
 import { buildEntry, buildSource, createTestId } from '../../test/builders';
-import { createAccount, getApiUrl, pickFile, scene } from '../support';
+import { createAccount, getApiUrl, pickFile, defineScene } from '../support';
 import {
   MESSAGE_SCHEDULE,
   openScanScreen,
@@ -8,7 +8,7 @@ import {
   SCHEDULE_TIME,
 } from '../support/schedules';
 
-scene('scan', async ({ page, t, capture }) => {
+defineScene('scan', async ({ page, t, capture }) => {
   await openScanScreen(page, await createAccount(), MESSAGE_SCHEDULE.name, t);
   await capture('pick');
   const upload = new Promise(resolve => page.route(`${getApiUrl()}/scans`, resolve));
@@ -23,7 +23,7 @@ scene('scan', async ({ page, t, capture }) => {
   await page.context().setOffline(true);
 });
 
-scene('scan-review', async ({ page, t, capture }) => {
+defineScene('scan-review', async ({ page, t, capture }) => {
   await page.clock.install({ time: SCHEDULE_TIME });
   await openScanScreen(page, await createAccount(), MESSAGE_SCHEDULE.name, t);
   await scanFile(page, MESSAGE_SCHEDULE.file, t);
@@ -34,7 +34,7 @@ scene('scan-review', async ({ page, t, capture }) => {
   await page.getByTestId('proposal-row').first().getByRole('button').first().tap();
 });
 
-scene('scan-revision', async ({ page, t, capture }) => {
+defineScene('scan-revision', async ({ page, t, capture }) => {
   const account = await createAccount();
   const otherSource = buildSource({ id: createTestId(), name: 'São Lucas', color: 'indigo' });
   await account.seed({

@@ -1,4 +1,4 @@
-import { createAccount, openApp, scene } from '../support';
+import { createAccount, openApp, defineScene } from '../support';
 
 async function openSettings(page, t, rowKey?) {
   await openApp(page, await createAccount());
@@ -8,14 +8,18 @@ async function openSettings(page, t, rowKey?) {
   }
 }
 
-scene('settings', ({ page, t }) => openSettings(page, t));
-scene('settings-appearance', ({ page, t }) => openSettings(page, t, 'settings:appearance'));
-scene('profile', ({ page, t }) => openSettings(page, t, 'settings:editProfile'));
-scene('change-password', ({ page, t }) => openSettings(page, t, 'account:changePassword.title'));
-scene('sign-out', ({ page, t }) => openSettings(page, t, 'account:signOut.title'));
-scene('delete-account', ({ page, t }) => openSettings(page, t, 'account:deleteAccount.title'));
+defineScene('settings', ({ page, t }) => openSettings(page, t));
+defineScene('settings-appearance', ({ page, t }) => openSettings(page, t, 'settings:appearance'));
+defineScene('profile', ({ page, t }) => openSettings(page, t, 'settings:editProfile'));
+defineScene('change-password', ({ page, t }) =>
+  openSettings(page, t, 'account:changePassword.title'),
+);
+defineScene('sign-out', ({ page, t }) => openSettings(page, t, 'account:signOut.title'));
+defineScene('delete-account', ({ page, t }) =>
+  openSettings(page, t, 'account:deleteAccount.title'),
+);
 
-scene('reminders', async ({ page, t }) => {
+defineScene('reminders', async ({ page, t }) => {
   await openSettings(page, t, 'reminders:title');
   await page.getByRole('switch', { name: t('reminders:beforeShift') }).tap();
 });

@@ -1,7 +1,7 @@
-import { createAccount, createDemoAccount, openApp, scene } from '../support';
+import { createAccount, createDemoAccount, openApp, defineScene } from '../support';
 import { createExtremeAccount } from '../support/extremeAccount';
 
-scene('sources', async ({ page, t, today, capture }) => {
+defineScene('sources', async ({ page, t, today, capture }) => {
   await openApp(page, await createDemoAccount(today));
   await page.getByRole('button', { name: t('dashboard:chart.seeYield') }).tap();
   await page.getByRole('button', { name: t('common:previousYear') }).tap();
@@ -17,7 +17,7 @@ scene('sources', async ({ page, t, today, capture }) => {
   await page.getByText(t('sources:form.editNotice')).scrollIntoViewIfNeeded();
 });
 
-scene('sources-extreme', async ({ page, t, today, capture }) => {
+defineScene('sources-extreme', async ({ page, t, today, capture }) => {
   await openApp(page, await createExtremeAccount(today));
   await page.getByRole('button', { name: t('dashboard:chart.seeYield') }).tap();
   await page.getByTestId('source-yield').tap();
@@ -28,7 +28,7 @@ scene('sources-extreme', async ({ page, t, today, capture }) => {
   await page.getByRole('button', { name: t('common:back'), exact: true }).tap();
 });
 
-scene('source-form', async ({ page, t, capture }) => {
+defineScene('source-form', async ({ page, t, capture }) => {
   await openApp(page, await createAccount());
   await page.getByRole('tab', { name: t('common:tabs.settings') }).tap();
   await page.getByRole('button', { name: t('settings:sources') }).tap();

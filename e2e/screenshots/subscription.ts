@@ -6,7 +6,7 @@ import {
   getApiUrl,
   openApp,
   referColleague,
-  scene,
+  defineScene,
 } from '../support';
 
 async function openSubscription(page, t, account) {
@@ -15,7 +15,7 @@ async function openSubscription(page, t, account) {
   await page.getByRole('button', { name: t('settings:subscription') }).tap();
 }
 
-scene('subscription-trial', async ({ page, t, capture }) => {
+defineScene('subscription-trial', async ({ page, t, capture }) => {
   await openSubscription(page, t, await createTrialAccount());
   await page.getByText(t('subscription:plan.title')).waitFor();
   await capture('new');
@@ -24,7 +24,7 @@ scene('subscription-trial', async ({ page, t, capture }) => {
   await page.getByText(t('errors:codes.network')).waitFor();
 });
 
-scene('subscription-refund', async ({ page, t, capture }) => {
+defineScene('subscription-refund', async ({ page, t, capture }) => {
   const account = await createTrialAccount();
   await account.sendBillingEvent(createActivation(3));
   await referColleague(account);
@@ -42,7 +42,7 @@ scene('subscription-refund', async ({ page, t, capture }) => {
   await page.getByText(t('subscription:statuses.refunded')).waitFor();
 });
 
-scene('subscription-expiry', async ({ page, t, today, capture }) => {
+defineScene('subscription-expiry', async ({ page, t, today, capture }) => {
   const account = await createDemoAccount(today);
   await account.sendBillingEvent(createTrial(3));
   await openApp(page, account);
@@ -55,7 +55,7 @@ scene('subscription-expiry', async ({ page, t, today, capture }) => {
   await notice.tap();
 });
 
-scene('subscription-load-failed', async ({ page, t }) => {
+defineScene('subscription-load-failed', async ({ page, t }) => {
   await page.route(`${getApiUrl()}/billing/**`, route => route.abort());
   await openSubscription(page, t, await createTrialAccount());
   await page.getByText(t('errors:codes.network')).waitFor();

@@ -1,5 +1,5 @@
 import { buildEntry, buildPayout, buildReceipt, buildSource } from '../../test/builders';
-import { createAccount, createDemoAccount, openApp, scene } from '../support';
+import { createAccount, createDemoAccount, openApp, defineScene } from '../support';
 import { LONG_SOURCE_NAME } from '../support/extremeAccount';
 
 async function openReport(page, t, account) {
@@ -11,7 +11,7 @@ async function openReport(page, t, account) {
 const selectSection = (page, t, name) =>
   page.getByRole('radio', { name: t(`taxReport:tabs.${name}`) }).tap();
 
-scene('tax-report', async ({ page, t, today, capture }) => {
+defineScene('tax-report', async ({ page, t, today, capture }) => {
   await openReport(page, t, await createDemoAccount(today));
   await capture('declaration');
   await selectSection(page, t, 'sources');
@@ -28,9 +28,9 @@ scene('tax-report', async ({ page, t, today, capture }) => {
   await page.getByText(t('taxReport:export.offline')).waitFor();
 });
 
-scene('tax-report-empty', async ({ page, t }) => openReport(page, t, await createAccount()));
+defineScene('tax-report-empty', async ({ page, t }) => openReport(page, t, await createAccount()));
 
-scene('tax-report-extreme', async ({ page, t, today, capture }) => {
+defineScene('tax-report-extreme', async ({ page, t, today, capture }) => {
   const entry = buildEntry({
     serviceDate: today,
     grossCents: 999999999,

@@ -4,5 +4,5 @@ export * from './device';
 export * from './gestures';
 export * from './mail';
 export { test } from './fixtures';
-export { scene } from './scene';
+export { defineScene } from './scene';
 export { getApiUrl } from './stackSettings';

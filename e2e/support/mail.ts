@@ -9,7 +9,7 @@ export interface Mail {
 }
 
 /** Returns the messages that the server has sent to `recipient`, oldest first. */
-export function readMail(recipient: string): Mail[] {
+function readMail(recipient: string): Mail[] {
   return readFileSync(getStackSettings().mailFile, 'utf8')
     .split('\n')
     .slice(0, -1)

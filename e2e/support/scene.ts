@@ -53,7 +53,10 @@ async function saveSettledScreenshot(page: Page, file: string): Promise<void> {
 }
 
 /** Registers a screenshot: `showScene` opens the app and leaves it in the state to capture. */
-export function scene(name: string, showScene: (context: SceneContext) => Promise<void>): void {
+export function defineScene(
+  name: string,
+  showScene: (context: SceneContext) => Promise<void>,
+): void {
   sceneTest(name, async ({ page, today, t, language, textScale, screenshotDirectory }, info) => {
     const captureScreen = async (fileStem: string) => {
       const file = path.join(screenshotDirectory, `${fileStem}.${info.project.name}.png`);

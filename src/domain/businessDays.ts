@@ -22,7 +22,7 @@ function getEasterSunday(year: number): CalendarDate {
 }
 
 /** Returns the national holidays on which banks close, in no particular order. */
-export function getBankHolidays(year: number): CalendarDate[] {
+function getBankHolidays(year: number): CalendarDate[] {
   const easterSunday = getEasterSunday(year);
   return [
     ...FIXED_HOLIDAYS.map(day => `${year}-${day}`),

@@ -8,10 +8,10 @@ import { createRange } from './collections';
 import { MAX_DATE, MIN_DATE } from './limits';
 import type { CalendarDate, Month } from './types';
 
-export const SUNDAY = 0;
+const SUNDAY = 0;
 export const SATURDAY = 6;
 export const DAYS_PER_WEEK = 7;
-export const MONTHS_PER_YEAR = 12;
+const MONTHS_PER_YEAR = 12;
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

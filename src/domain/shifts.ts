@@ -25,7 +25,7 @@ export function toMinutes(time: ClockTime): number {
 }
 
 /** Takes the minutes since midnight. Whole days are dropped. */
-export function toClockTime(minutes: number): ClockTime {
+function toClockTime(minutes: number): ClockTime {
   const hour = Math.floor((minutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
   return `${padTwoDigits(hour)}:${padTwoDigits(minutes % MINUTES_PER_HOUR)}`;
 }

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Language } from '../domain/language';
 import type { KeyValueStorage } from '../services/types';
 
-export const PREFERENCES_KEY = 'preferences/v1';
+const PREFERENCES_KEY = 'preferences/v1';
 
 /** Settings of this device. They outlive a session and are not synced. */
 export interface Preferences {
@@ -11,7 +11,7 @@ export interface Preferences {
   areAmountsHidden: boolean;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   language: 'system',
   areAmountsHidden: false,

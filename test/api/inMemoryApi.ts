@@ -51,5 +51,3 @@ export function createInMemoryApi(clock: Clock = createFakeClock()) {
     },
   };
 }
-
-export type InMemoryApi = ReturnType<typeof createInMemoryApi>;

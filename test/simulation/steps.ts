@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-export const EDIT_KINDS = [
+const EDIT_KINDS = [
   'createEntry',
   'editNote',
   'toggleGross',

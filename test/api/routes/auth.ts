@@ -14,7 +14,7 @@ import {
 } from '../types';
 
 /** The code in every password reset e-mail of the in-memory API. */
-export const RESET_CODE = '123456';
+const RESET_CODE = '123456';
 
 function signUp({ database, body }: RouteRequest<SignUpRequest>) {
   if (database.findUser(body.email)) {
