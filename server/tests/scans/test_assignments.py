@@ -64,6 +64,30 @@ def test_covered_shift_is_the_substitutes(cell):
     assert read_shifts(page, name="Rui Melo") == ["2027-03-05 19:00-07:00"]
 
 
+def build_table(last_header):
+    return f"""
+        Data     Horário    Plantonista    {last_header}
+        05/03    19h-7h     Rui Melo       Ana Souza
+        06/03    19h-7h     Ana Souza      Bia Prado
+        07/03    19h-7h     Bia Prado
+    """
+
+
+@pytest.mark.parametrize("header", ["Coordenador", "Observações", "Folga"])
+def test_name_in_an_annotation_column_has_no_shift(header):
+    assert read_shifts(build_table(header)) == ["2027-03-06 19:00-07:00"]
+
+
+def test_substitute_column_takes_the_shift():
+    assert read_shifts(build_table("Substituto")) == ["2027-03-05 19:00-07:00"]
+
+
+def test_end_date_is_not_another_shift():
+    page = "Escala\n05/03 19h até 06/03 7h: Ana Souza\n06/03 19h até 07/03 7h: Rui Melo"
+
+    assert read_shifts(page) == ["2027-03-05 19:00-07:00"]
+
+
 def test_each_date_of_a_line_keeps_its_own_period():
     page = "Escala\nAna Souza: 05/03 SD, 09/03 SN\nRui Melo: 06/03 SN, 10/03 SD"
 

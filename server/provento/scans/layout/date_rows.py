@@ -72,7 +72,7 @@ def _select_row_dates(row: Row, sheet: Sheet) -> Row:
     days = select_tokens(row, Kind.DAY)
     if dates:
         listed = [day for day in days if _is_listed_before(day, dates[0], sheet)]
-        return listed + dates
+        return [*listed, dates[0], *(t for t in dates[1:] if not _is_end_date(t, sheet))]
     return [
         day
         for day in days
@@ -84,6 +84,12 @@ def _select_row_dates(row: Row, sheet: Sheet) -> Row:
 def _is_listed_before(day: Token, full_date: Token, sheet: Sheet) -> bool:
     pattern = rf"{re.escape(day.text)}(?:,| e) "
     return day.shares_cell(full_date) and bool(re.search(pattern, sheet.get_cell_text(day)))
+
+
+def _is_end_date(token: Token, sheet: Sheet) -> bool:
+    """Tell whether `token` closes a shift, as the second date of "05/03 19h até 06/03 7h" does."""
+    pattern = rf"(?i)\b(?:at[eé]|[aà]s?) {re.escape(token.text)}"
+    return bool(re.search(pattern, sheet.get_cell_text(token)))
 
 
 def _find_weekday(token: Token, row: Row) -> Token | None:

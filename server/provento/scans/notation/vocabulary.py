@@ -11,6 +11,7 @@ FIRST_PERSON_PATTERN = rf"{WORD_START}(?:meus?|minhas?) (?:proxim\w+ )?{SCHEDULE
 PERSONAL_HEADING_PATTERN = match_words(
     "meus?|minhas?|seus|suas?|teus|individual|(?:escala|agenda) pessoal"
 )
+SUBSTITUTE_COLUMN_PATTERN = match_words("substitut[oa]s?")
 VACANCY_PATTERN = match_words("vag[oa]|descoberto|disponivel|em aberto|a definir")
 SOURCE_COLUMN_PATTERN = match_words("local|hospital|unidade|institui[cç]ao|onde|estabelecimento")
 PERSON_COLUMN_PATTERN = match_words(
@@ -61,6 +62,7 @@ LABEL_PATTERN = "|".join(
     (
         PERSONAL_HEADING_PATTERN,
         SCHEDULE_PATTERN,
+        SUBSTITUTE_COLUMN_PATTERN,
         VACANCY_PATTERN,
         SOURCE_COLUMN_PATTERN,
         PERSON_COLUMN_PATTERN,

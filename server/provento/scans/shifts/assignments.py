@@ -18,6 +18,7 @@ from provento.scans.shifts.headings import Headings
 from provento.scans.shifts.periods import combine_periods, find_period_tokens
 from provento.scans.shifts.personal_lists import is_personal_list, list_personal_assignments
 from provento.scans.shifts.sections import split_by_physician
+from provento.scans.shifts.working_names import list_working_names
 
 MIN_SHIFT_MINUTES = 5 * 60
 MAX_SPREAD = timedelta(days=366)
@@ -80,10 +81,8 @@ def _is_work_schedule(assignments: list[Assignment], sheet: Sheet) -> bool:
 
 def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignment]:
     """Read cells that hold names, under a date and a period."""
-    for name in select_tokens(day.tokens, Kind.NAME):
+    for name in list_working_names(day, sheet):
         row = [token for token in day.tokens if token.row_index == name.row_index]
-        if _is_replaced(name, row, sheet):
-            continue
         institutions = select_tokens(row, Kind.INSTITUTION) or day.headers.find_headers(
             name, Kind.INSTITUTION
         )
@@ -95,18 +94,6 @@ def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignme
         for hours in combine_periods(periods):
             yield Assignment(name.text, day.date, hours, source_text, value_cents)
             value_cents = None
-
-
-def _is_replaced(name: Token, row: list[Token], sheet: Sheet) -> bool:
-    """Tell whether an arrow passes the shift to another name, as in "Ana -> Rui"."""
-    others = [other for other in select_tokens(row, Kind.NAME) if other.shares_cell(name)]
-    return any(
-        re.search(
-            rf"{re.escape(name.text)} ?(?:[-=]?>|→) ?{re.escape(other.text)}",
-            sheet.get_cell_text(name),
-        )
-        for other in others
-    )
 
 
 def _list_coded(day: Day, headings: Headings) -> Iterator[Assignment]:
