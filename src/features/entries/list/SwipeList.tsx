@@ -1,11 +1,4 @@
-import {
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-  useState,
-} from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { type RowMap, SwipeListView, SwipeRow } from 'react-native-swipe-list-view';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
@@ -17,6 +10,7 @@ import { createStyles, radius, spacing } from '../../../theme';
 import { useMarkReceived } from '../../payments/hooks/useMarkReceived';
 import { useDeleteEntries } from '../hooks/useDeleteEntries';
 import { SWIPE_ACTION_WIDTH, SwipeActions } from './SwipeActions';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
 // The library's types predate React 18, which stopped declaring `children` implicitly.
 declare module 'react-native-swipe-list-view' {
@@ -116,7 +110,7 @@ export function SwipeList<Item extends SwipeItem>({
   // Only the swiped row mounts its actions, which keeps the others light and out of screen readers.
   const [swipedKey, setSwipedKey] = useState<string | null>(null);
   // A new month replaces every mounted row, so its first frame has only those that are in view.
-  const isNewMonth = useDeferredValue(month) !== month;
+  const isNewMonth = useIsFirstFrame(month);
 
   function renderActions({ key, entry, openInstallment }: Item, rows: RowMap<Cell<Item>>) {
     function closeRow() {
