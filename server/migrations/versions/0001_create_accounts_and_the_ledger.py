@@ -315,7 +315,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_entries_source_id"), "entries", ["source_id"], unique=False)
     op.create_index(
-        op.f("ix_entries_user_id_revision"), "entries", ["user_id", "revision"], unique=False
+        op.f("ix_entries_user_id_revision"),
+        "entries",
+        ["user_id", "revision"],
+        postgresql_where="revision IS NOT NULL",
+        unique=False,
     )
     op.create_table(
         "installments",

@@ -29,7 +29,9 @@ class EntryRow(Base):
     __tablename__ = "entries"
     __table_args__ = (
         ForeignKeyConstraint(["user_id", "source_id"], ["sources.user_id", "sources.id"]),
-        Index(None, "user_id", "revision"),
+        # The predicate always holds, but only a query on `revision` implies it. Otherwise foreign
+        # key checks can choose this index over the primary key, and scan all of a user's entries.
+        Index(None, "user_id", "revision", postgresql_where="revision IS NOT NULL"),
         Index(None, "source_id"),
         _create_date_constraint("service_date"),
         CheckConstraint(f"gross_cents BETWEEN 1 AND {MAX_AMOUNT_CENTS}", name="gross_cents"),
