@@ -26,7 +26,7 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   Toast.hide();
 }
 

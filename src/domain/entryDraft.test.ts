@@ -7,15 +7,15 @@ import { validateDraft } from './entryValidation';
 import { getOpenCents } from './receipts';
 import { createShiftTimes } from './shifts';
 
-function create(values) {
+function createFromValues(values) {
   return createEntry(createDraft(buildSource(), { serviceDate: '2027-01-05', ...values }));
 }
 
-function edit(entry, values) {
+function applyEdit(entry, values) {
   return editEntry(entry, { ...toDraft(entry), ...values });
 }
 
-function receive(entry, numbers) {
+function receiveInstallments(entry, numbers) {
   const installments = entry.installments.map(item =>
     numbers.includes(item.number)
       ? { ...item, receipts: [buildReceipt({ settledCents: item.amountCents })] }
@@ -29,7 +29,7 @@ const getDueDates = entry => entry.installments.map(item => item.dueDate);
 
 describe('a new entry', () => {
   test("takes the source's value, deadline and method", () => {
-    expect(create({})).toMatchObject({
+    expect(createFromValues({})).toMatchObject({
       grossCents: 120000,
       method: 'pix',
       installments: [{ number: 1, dueDate: '2027-02-10' }],
@@ -37,7 +37,7 @@ describe('a new entry', () => {
   });
 
   test('splits the gross with the remainder on the last installment', () => {
-    expect(getAmounts(create({ grossCents: 100000, installmentCount: 3 }))).toEqual([
+    expect(getAmounts(createFromValues({ grossCents: 100000, installmentCount: 3 }))).toEqual([
       33333, 33333, 33334,
     ]);
   });
@@ -46,11 +46,11 @@ describe('a new entry', () => {
     ['2027-01-31', ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']],
     ['2028-01-31', ['2028-01-31', '2028-02-29', '2028-03-31', '2028-04-30']],
   ])('computes each due date from the first, %s', (firstDueDate, expected) => {
-    expect(getDueDates(create({ firstDueDate, installmentCount: 4 }))).toEqual(expected);
+    expect(getDueDates(createFromValues({ firstDueDate, installmentCount: 4 }))).toEqual(expected);
   });
 
   test('has no times unless it is a shift', () => {
-    const entry = create({
+    const entry = createFromValues({
       type: 'procedure',
       grossCents: 1,
       times: createShiftTimes('19:00', '07:00'),
@@ -59,22 +59,22 @@ describe('a new entry', () => {
   });
 
   test('stores a blank note as null', () => {
-    expect(create({ note: ' \n' }).note).toBeNull();
+    expect(createFromValues({ note: ' \n' }).note).toBeNull();
   });
 });
 
 describe('an edit', () => {
-  const entry = receive(
-    create({ grossCents: 90000, installmentCount: 3, firstDueDate: '2027-01-31' }),
+  const entry = receiveInstallments(
+    createFromValues({ grossCents: 90000, installmentCount: 3, firstDueDate: '2027-01-31' }),
     [1],
   );
 
   test('splits the rest of the gross over the open installments', () => {
-    expect(getAmounts(edit(entry, { grossCents: 100001 }))).toEqual([30000, 35000, 35001]);
+    expect(getAmounts(applyEdit(entry, { grossCents: 100001 }))).toEqual([30000, 35000, 35001]);
   });
 
   test('moves only open installments to a new first due date', () => {
-    expect(getDueDates(edit(entry, { firstDueDate: '2027-02-15' }))).toEqual([
+    expect(getDueDates(applyEdit(entry, { firstDueDate: '2027-02-15' }))).toEqual([
       '2027-01-31',
       '2027-03-15',
       '2027-04-15',
@@ -82,22 +82,22 @@ describe('an edit', () => {
   });
 
   test('changes nothing when saved three more times', () => {
-    const moved = edit(entry, { firstDueDate: '2027-02-15' });
-    expect(edit(edit(edit(moved, {}), {}), {})).toEqual(moved);
+    const moved = applyEdit(entry, { firstDueDate: '2027-02-15' });
+    expect(applyEdit(edit(applyEdit(moved, {}), {}), {})).toEqual(moved);
   });
 
   test('adds an installment after the moved ones', () => {
-    const moved = edit(entry, { firstDueDate: '2027-02-15' });
-    expect(getDueDates(edit(moved, { installmentCount: 4 }))[3]).toBe('2027-05-15');
+    const moved = applyEdit(entry, { firstDueDate: '2027-02-15' });
+    expect(getDueDates(applyEdit(moved, { installmentCount: 4 }))[3]).toBe('2027-05-15');
   });
 
   test('computes an added installment from the first due date', () => {
-    const two = create({ installmentCount: 2, firstDueDate: '2027-01-31' });
-    expect(getDueDates(edit(two, { installmentCount: 3 }))[2]).toBe('2027-03-31');
+    const two = createFromValues({ installmentCount: 2, firstDueDate: '2027-01-31' });
+    expect(getDueDates(applyEdit(two, { installmentCount: 3 }))[2]).toBe('2027-03-31');
   });
 
   test('reopens the last installment for an increase when none is open', () => {
-    const edited = edit(receive(entry, [2, 3]), { grossCents: 100000 });
+    const edited = applyEdit(receiveInstallments(entry, [2, 3]), { grossCents: 100000 });
     expect(edited.installments.map(getOpenCents)).toEqual([0, 0, 10000]);
   });
 
@@ -116,9 +116,9 @@ describe('an edit', () => {
       firstDueDate: fc.constantFrom('2027-01-31', '2027-06-05'),
     });
     const property = fc.property(fc.subarray([2, 3]), edits, (numbers, values) => {
-      const before = receive(entry, numbers);
+      const before = receiveInstallments(entry, numbers);
       fc.pre(validateDraft({ ...toDraft(before), ...values }, before).length === 0);
-      const { installments } = edit(before, values);
+      const { installments } = applyEdit(before, values);
       expect(sumBy(installments, item => item.amountCents)).toBe(values.grossCents);
       expect(installments.every(item => item.amountCents > 0 && getOpenCents(item) >= 0)).toBe(
         true,

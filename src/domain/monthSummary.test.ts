@@ -9,12 +9,12 @@ import { getDefaultMonth, summarizeMonth, summarizeOutstanding } from './monthSu
 
 const TODAY = '2027-02-15';
 
-function summarize(entries) {
+function summarizeEntries(entries) {
   return summarizeMonth(createLedger([], entries), '2027-02', TODAY);
 }
 
 test('the cards divide the own share due in the month by status', () => {
-  const summary = summarize([
+  const summary = summarizeEntries([
     buildEntry({ dueDate: '2027-02-01', receipts: [buildReceipt()] }),
     buildEntry({ dueDate: '2027-02-15', payouts: [buildPayout()] }),
     buildEntry({ dueDate: '2027-02-14', grossCents: 50000 }),
@@ -29,7 +29,7 @@ test('the cards divide the own share due in the month by status', () => {
 });
 
 test('overdue amounts of earlier months are kept apart from the cards', () => {
-  const summary = summarize([
+  const summary = summarizeEntries([
     buildEntry({ dueDate: '2026-06-10' }),
     buildEntry({ dueDate: '2027-01-31' }),
   ]);
@@ -46,14 +46,14 @@ test('the arrived amount is the net by receipt date', () => {
       writtenOffCents: 500,
     }),
   ];
-  const summary = summarize([
+  const summary = summarizeEntries([
     buildEntry({ dueDate: '2027-01-10', receipts, payouts: [buildPayout()] }),
   ]);
   expect(summary).toMatchObject({ arrivedCents: 98000, receivedCents: 0 });
 });
 
 test('sources are ranked by own share', () => {
-  const summary = summarize(['a', 'b', 'b'].map(sourceId => buildEntry({ sourceId })));
+  const summary = summarizeEntries(['a', 'b', 'b'].map(sourceId => buildEntry({ sourceId })));
   expect(summary.sourceTotals).toEqual([
     { sourceId: 'b', cents: 240000 },
     { sourceId: 'a', cents: 120000 },

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../components/ConfirmProvider';
+import { useConfirmation } from '../components/ConfirmationHost';
 
 /**
  * Asks before the user leaves a screen while `hasUnsavedChanges`. Call the returned function after
@@ -10,7 +10,7 @@ import { useConfirm } from '../components/ConfirmProvider';
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {

@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
-import { ConfirmProvider } from '../components/ConfirmProvider';
+import { ConfirmationHost } from '../components/ConfirmationHost';
 import { useIsSheetOpen } from '../components/Sheet';
 import { ToastHost } from '../components/Toast';
 import { useSessionStore } from '../store/sessionStore';
@@ -27,13 +27,13 @@ export function NavigationRoot() {
         // The key closes every dialog, sheet and toast when a session starts or ends.
         <View key={sessionStatus} style={styles.layer}>
           <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-            <ConfirmProvider>
+            <ConfirmationHost>
               <BottomSheetModalProvider>
                 <View aria-hidden={isSheetOpen} style={styles.layer}>
                   <RootNavigator />
                 </View>
               </BottomSheetModalProvider>
-            </ConfirmProvider>
+            </ConfirmationHost>
           </NavigationContainer>
           <ToastHost />
         </View>

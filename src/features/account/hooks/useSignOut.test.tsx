@@ -3,7 +3,7 @@ import { act, renderHook, screen } from '@testing-library/react-native';
 import { createInMemoryApi } from '../../../../test/api/inMemoryApi';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { flushPromises } from '../../../../test/TestDevice';
-import { ConfirmProvider } from '../../../components/ConfirmProvider';
+import { ConfirmationHost } from '../../../components/ConfirmationHost';
 import { i18n } from '../../../i18n';
 import { ServicesContext } from '../../../services/ServicesContext';
 import { SessionProvider } from '../../../sync/SessionProvider';
@@ -23,7 +23,7 @@ async function requestSignOut(outboxJson: string) {
     <ServicesContext.Provider value={services}>
       <QueryClientProvider client={queryClient}>
         <SessionProvider>
-          <ConfirmProvider>{children}</ConfirmProvider>
+          <ConfirmationHost>{children}</ConfirmationHost>
         </SessionProvider>
       </QueryClientProvider>
     </ServicesContext.Provider>

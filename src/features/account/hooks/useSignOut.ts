@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import { useLedgerStore } from '../../../store/ledgerStore';
 import { useSyncStatusStore } from '../../../store/syncStatusStore';
 import { useSession } from '../../../sync/SessionProvider';
@@ -7,7 +7,7 @@ import { useSession } from '../../../sync/SessionProvider';
 /** Returns a function that signs out after a confirmation, which counts the edits that would be lost. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation('account');
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const { signOut } = useSession();
   return async function confirmSignOut() {
     const { pendingCount, refusedOperations } = useSyncStatusStore.getState();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { GuideButton } from '../../../components/GuideButton';
+import { HelpButton } from '../../../components/HelpButton';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import type { Month } from '../../../domain/types';
@@ -32,7 +32,7 @@ export function CalendarHeader({ month }: { month: Month }) {
             label={t('common:scanSchedule')}
             onPress={() => navigation.navigate('Scan')}
           />
-          <GuideButton steps={guideSteps} />
+          <HelpButton steps={guideSteps} />
         </>
       }
     />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { GuideButton } from '../../../components/GuideButton';
+import { HelpButton } from '../../../components/HelpButton';
 import { HeaderBar } from '../../../components/Header';
 import { HideAmountsButton } from '../../../components/HideAmountsButton';
 import { Text } from '../../../components/Text';
@@ -39,7 +39,7 @@ export function DashboardHeader() {
         </View>
       </View>
       <HideAmountsButton />
-      <GuideButton steps={guideSteps} />
+      <HelpButton steps={guideSteps} />
     </HeaderBar>
   );
 }

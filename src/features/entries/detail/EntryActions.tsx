@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import { Row } from '../../../components/Row';
 import { listFollowingEntries } from '../../../domain/series';
 import type { Entry } from '../../../domain/types';
@@ -13,7 +13,7 @@ import { useDeleteEntries } from '../hooks/useDeleteEntries';
 export function EntryActions({ entry }: { entry: Entry }) {
   const { t } = useTranslation(['entries', 'common']);
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const deleteEntries = useDeleteEntries();
   const followingEntries = listFollowingEntries(useLedger(), entry);
   const [isScopeOpen, setIsScopeOpen] = useState(false);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
@@ -26,7 +26,7 @@ export function InstallmentRow({ entry, installment }: { entry: Entry; installme
   const formatShortDate = useShortDate();
   const today = useToday();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const saveChanges = useSaveChanges();
   const markReceived = useMarkReceived();
   const { number, amountCents, dueDate, receipts } = installment;

@@ -22,7 +22,7 @@ export function RepeatSheet({ state, onClose }: { state: EntryFormState; onClose
   const preview = useRepeatPreview(state, settings);
   const update = (changes: Partial<RepeatSettings>) => setSettings({ ...settings, ...changes });
 
-  function apply(repeat: RepeatSettings | null) {
+  function applyRepeat(repeat: RepeatSettings | null) {
     onClose();
     setValues({ repeat });
   }
@@ -72,12 +72,12 @@ export function RepeatSheet({ state, onClose }: { state: EntryFormState; onClose
       )}
       <Row>
         {values.repeat && (
-          <Button variant="outline" label={t('repeat.none')} onPress={() => apply(null)} />
+          <Button variant="outline" label={t('repeat.none')} onPress={() => applyRepeat(null)} />
         )}
         <Button
           label={t('repeat.apply')}
           disabled={preview.error !== null}
-          onPress={() => apply(settings)}
+          onPress={() => applyRepeat(settings)}
         />
       </Row>
     </Sheet>

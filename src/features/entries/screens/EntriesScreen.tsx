@@ -2,7 +2,7 @@ import type { RouteProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../../components/FloatingButton';
-import { GuideButton } from '../../../components/GuideButton';
+import { HelpButton } from '../../../components/HelpButton';
 import { Header } from '../../../components/Header';
 import { HideAmountsButton } from '../../../components/HideAmountsButton';
 import { LedgerGate } from '../../../components/LedgerGate';
@@ -23,7 +23,7 @@ import { useEntryList } from '../list/useEntryList';
 function EntriesGuide() {
   const { t } = useTranslation('entries');
   return (
-    <GuideButton
+    <HelpButton
       steps={[
         {
           icon: 'calendar-month-outline',

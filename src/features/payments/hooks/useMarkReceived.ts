@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import { showToast } from '../../../components/Toast';
 import { sumDeductions, suggestWithholding } from '../../../domain/deductions';
 import { createSettlementChange, MAX_RECEIPT_COUNT } from '../../../domain/payment';
@@ -27,7 +27,7 @@ export function useMarkReceived(): MarkReceived {
   const { t } = useTranslation('payments');
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const saveChanges = useSaveChanges();
   const today = useToday();
   const { clock } = useServices();

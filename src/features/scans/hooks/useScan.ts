@@ -26,7 +26,7 @@ export interface Scan {
   result: ScanResult | undefined;
   start(file: ScheduleFile): void;
   /** Cancels any reading and goes back to having no file. */
-  reset(): void;
+  clearScan(): void;
   /** Proposes the shifts of `name`, and remembers it for later scans if it has any. */
   chooseName(name: string): Promise<void>;
 }
@@ -60,7 +60,7 @@ export function useScan(): Scan {
   useEffect(() => () => controllerRef.current?.abort(), []);
   useEffect(() => (jobId ? () => discardScan(api, jobId) : undefined), [api, jobId]);
 
-  function reset() {
+  function clearScan() {
     controllerRef.current?.abort();
     reading.reset();
     setIsUploaded(false);
@@ -72,9 +72,9 @@ export function useScan(): Scan {
     isUploaded,
     error: reading.error,
     result: renamedResult ?? reading.data,
-    reset,
+    clearScan,
     start(file) {
-      reset();
+      clearScan();
       reading.mutate(file);
     },
     async chooseName(name) {

@@ -41,21 +41,21 @@ export function ScanScreen() {
           onRetry={
             hasErrorCode(error, ...TRANSIENT_ERROR_CODES) ? () => scan.start(file) : undefined
           }
-          onRestart={scan.reset}
+          onRestart={scan.clearScan}
         />
       );
     }
     if (!result) {
-      return <ReadingStep file={file} isUploaded={scan.isUploaded} onCancel={scan.reset} />;
+      return <ReadingStep file={file} isUploaded={scan.isUploaded} onCancel={scan.clearScan} />;
     }
     if (isChangingName || result.job.candidateNames.length > 0) {
-      return <NameStep result={result} onChoose={scan.chooseName} onRestart={scan.reset} />;
+      return <NameStep result={result} onChoose={scan.chooseName} onRestart={scan.clearScan} />;
     }
     return (
       <FailureStep
         title={t('failure.emptyTitle')}
         message={t('failure.emptyMessage')}
-        onRestart={scan.reset}
+        onRestart={scan.clearScan}
       />
     );
   }

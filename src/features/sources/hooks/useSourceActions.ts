@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import type { Source } from '../../../domain/types';
 import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -13,7 +13,7 @@ interface SourceActions {
 export function useSourceActions(source: Source): SourceActions {
   const { t } = useTranslation(['sources', 'common']);
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const saveChanges = useSaveChanges();
   return {
     setArchived: archived =>

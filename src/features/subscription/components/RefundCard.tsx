@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import { Text } from '../../../components/Text';
 import { canRequestRefund, type Subscription } from '../../../domain/subscription';
 import type { Timestamp } from '../../../domain/types';
@@ -12,7 +12,7 @@ import { useBillingFormatters } from '../hooks/useBillingFormatters';
 
 export function RefundCard({ subscription, now }: { subscription: Subscription; now: Timestamp }) {
   const { t } = useTranslation('subscription');
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const { formatLocalDate } = useBillingFormatters();
   const { runAction, pendingAction, errorMessage } = useBillingActions();
   const { refundDeadline, refundRequestedAt } = subscription;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { useConfirm } from '../../../components/ConfirmProvider';
+import { useConfirmation } from '../../../components/ConfirmationHost';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
@@ -20,7 +20,7 @@ export function RefusedEditCard({
   const { t } = useTranslation(['sync', 'common']);
   const { formatDate, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const { discardOperation } = useSession();
   const ledger = useLedger();
 

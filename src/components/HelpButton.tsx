@@ -15,7 +15,7 @@ export interface GuideStep {
 }
 
 /** The header's help icon, which opens a screen's guide one card at a time. */
-export function GuideButton({ steps }: { steps: GuideStep[] }) {
+export function HelpButton({ steps }: { steps: GuideStep[] }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [stepIndex, setStepIndex] = useState<number | null>(null);

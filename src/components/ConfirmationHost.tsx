@@ -20,18 +20,18 @@ interface ConfirmRequest extends ConfirmOptions {
   resolve(isConfirmed: boolean): void;
 }
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmationContext = createContext<Confirm | null>(null);
 
 /** Returns a function that asks a question and resolves to whether the user confirmed. */
-export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
+export function useConfirmation(): Confirm {
+  const confirm = useContext(ConfirmationContext);
   if (!confirm) {
-    throw new Error('useConfirm requires a ConfirmProvider');
+    throw new Error('useConfirmation requires a ConfirmationHost');
   }
   return confirm;
 }
 
-export function ConfirmProvider({ children }: PropsWithChildren) {
+export function ConfirmationHost({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const confirm = useCallback<Confirm>(
@@ -45,7 +45,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
   }
 
   return (
-    <ConfirmContext.Provider value={confirm}>
+    <ConfirmationContext.Provider value={confirm}>
       {children}
       {request && (
         <Dialog
@@ -71,6 +71,6 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           </Row>
         </Dialog>
       )}
-    </ConfirmContext.Provider>
+    </ConfirmationContext.Provider>
   );
 }
