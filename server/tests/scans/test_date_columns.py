@@ -160,3 +160,27 @@ def test_dia_beside_names_is_the_day_period():
         Noite    Bia Prado    Ana Souza    Rui Melo
     """
     assert read_shifts(page) == ["2027-03-01 07:00-19:00", "2027-03-08 19:00-07:00"]
+
+
+def test_durations_in_neighboring_days_are_not_a_range():
+    page = """
+        Escala de março de 2027
+        01                 02                 03
+        Ana Souza 12h D    Rui Melo 12h D     Bia Prado 12h D
+    """
+
+    assert read_shifts(page) == ["2027-03-01 07:00-19:00"]
+
+
+def test_last_period_of_a_calendar_cell_covers_its_second_line():
+    page = """
+        Escala de março de 2027
+        ___________________________________________________
+        01               02               03
+        D: Rui Melo      D: Bia Prado     D: Ana Souza
+        N: Bia Prado     N: Rui Melo      N: Rui Melo
+        Ana Souza        Caio Reis        Bia Prado
+        ___________________________________________________
+    """
+
+    assert read_shifts(page) == ["2027-03-01 19:00-07:00", "2027-03-03 07:00-19:00"]

@@ -155,3 +155,26 @@ def test_period_spans_numbered_columns():
         02/03    Bia Prado        Eva Reis         Ana Souza        Rui Melo
     """
     assert read_shifts(page) == ["2027-03-01 07:00-19:00", "2027-03-02 19:00-07:00"]
+
+
+def test_note_after_a_name_ends_only_that_shift():
+    page = """
+        Escala de março de 2027
+        Data     Diurno       Noturno
+        01/03    Rui Melo     Ana Souza (até 23h)
+        02/03    Bia Prado    Rui Melo (até 23h) / Ana Souza
+        03/03    Bia Prado    Rui Melo
+    """
+
+    assert read_shifts(page) == ["2027-03-01 19:00-23:00", "2027-03-02 19:00-07:00"]
+
+
+def test_listed_days_take_the_period_of_their_column():
+    page = """
+        Escala de março de 2027
+        Médico       Diurno        Noturno
+        Rui Melo     01, 08, 15    02, 09, 16
+        Ana Souza    03, 10, 17    04, 11, 18
+    """
+
+    assert read_shifts(page)[:2] == ["2027-03-03 07:00-19:00", "2027-03-04 19:00-07:00"]

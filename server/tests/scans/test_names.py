@@ -72,3 +72,14 @@ def test_frequent_near_spelling_is_another_person():
     written = ["Ana Moreira"] * 4 + ["Ana Moleira"] * 4
 
     assert match_names("Ana Moreira", written) == {"Ana Moreira"}
+
+
+def test_name_may_add_one_middle_name_and_shorten_another():
+    assert match_names("Ana Lima Dias", ["Ana P. L. Dias", "Rui Melo"]) == {"Ana P. L. Dias"}
+
+
+@pytest.mark.parametrize(
+    "written", [["Ana P. R. Dias"], ["Ana P. Lopes Dias"], ["Ana P. L. Dias", "Ana R. L. Dias"]]
+)
+def test_conflicting_or_ambiguous_middle_names_do_not_match(written):
+    assert match_names("Ana Lima Dias", written) == set()

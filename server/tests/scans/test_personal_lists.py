@@ -110,3 +110,15 @@ def test_date_that_contradicts_its_weekday_is_dropped():
 
 def test_impossible_date_is_dropped():
     assert len(read_shifts("27/02 7h-19h\n28/02 7h-19h\n30/02 19h-7h")) == 2
+
+
+def test_title_of_a_cooperative_is_not_the_owner():
+    page = """
+        Cooperativa Médica do Piauí
+        Cooperado: Ana Souza
+        Data     Unidade      Horário
+        01/03    UPA Norte    07h-19h
+        05/03    UPA Norte    19h-07h
+    """
+
+    assert read_shifts(page) == ["2027-03-01 07:00-19:00", "2027-03-05 19:00-07:00"]

@@ -1,14 +1,16 @@
 """Schedules whose dates run across: calendars, weekly blocks and code matrices."""
 
 from collections import defaultdict
+from dataclasses import replace
 from datetime import date
 from itertools import pairwise
 
 from provento.scans.layout.date_headers import DateHeader, find_date_headers
 from provento.scans.layout.days import Day
 from provento.scans.layout.row_labels import RowLabels, restore_missed_labels
-from provento.scans.layout.sheet import Sheet
+from provento.scans.layout.sheet import Row, Sheet
 from provento.scans.layout.tokens import PERIOD_KINDS, Kind, Token, select_tokens
+from provento.scans.notation.periods import DURATION_CODES
 from provento.scans.page import Box, Rules
 
 Block = tuple[DateHeader, list[Token]]
@@ -45,7 +47,7 @@ def _split_blocks(sheet: Sheet, headers: list[DateHeader]) -> list[Block]:
             [
                 token
                 for row in sheet.rows[header.row_index : end]
-                for token in row
+                for token in (_convert_durations(row, header, sheet) if header.is_matrix else row)
                 if token.box.y.center - top < max_height
                 and token.kind not in (Kind.DATE, Kind.DAY, Kind.WEEKDAY)
                 and token not in header.weekday_tokens
@@ -53,6 +55,21 @@ def _split_blocks(sheet: Sheet, headers: list[DateHeader]) -> list[Block]:
         )
         for header, top, end in zip(headers, tops, ends, strict=True)
     ]
+
+
+def _convert_durations(row: Row, header: DateHeader, sheet: Sheet) -> Row:
+    """Read "12" or "24" under a day as a shift of that length, unlike in a column of totals."""
+    days = select_tokens(sheet.rows[header.row_index], Kind.DATE, Kind.DAY)
+
+    def convert_token(token: Token) -> Token:
+        is_duration = token.folded in DURATION_CODES and token not in days
+        if not is_duration or not any(day.box.x.overlaps(token.box.x) for day in days):
+            return token
+        if token.folded not in sheet.legend.list_codes():
+            return replace(token, kind=Kind.MARK)
+        return replace(token, kind=Kind.CODE, periods=sheet.legend.get_code_periods(token.folded))
+
+    return [convert_token(token) for token in row]
 
 
 def _estimate_label_offset(blocks: list[Block]) -> float:

@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from dataclasses import replace
 from datetime import date
 from itertools import groupby, pairwise
 
@@ -77,8 +78,13 @@ def _select_row_dates(row: Row, sheet: Sheet) -> Row:
         day
         for day in days
         if _find_weekday(day, row)
-        or re.search(r"(?i)\bdias?\b|\d, ?\d+(,| e )", sheet.get_cell_text(day))
+        or re.search(r"(?i)\bdias?\b", sheet.get_cell_text(day))
+        or _is_in_day_list(day, sheet)
     ]
+
+
+def _is_in_day_list(token: Token, sheet: Sheet) -> bool:
+    return bool(re.search(r"\d, ?\d+(,| e )", sheet.get_cell_text(token)))
 
 
 def _is_listed_before(day: Token, full_date: Token, sheet: Sheet) -> bool:
@@ -116,7 +122,12 @@ def _group_date_columns(dates: list[Token], sheet: Sheet) -> list[Row]:
         for line in lines
     ]
     if sum(map(bool, starts)) <= len(lines) / 2:
-        kept = [token for line in lines for token in line if token.shares_cell(line[0])]
+        kept = [
+            token
+            for line in lines
+            for token in line
+            if token.shares_cell(line[0]) or _is_in_day_list(token, sheet)
+        ]
         return [kept] if kept else []
     edges = [token.box.x.start - token.box.y.length for token in max(starts, key=len)]
     columns: dict[int, Row] = defaultdict(list)
@@ -167,19 +178,28 @@ def _split_table(column: Row, extent: Span, sheet: Sheet, reference_date: date) 
         tokens = [token for token in items if spans[label.box].contains(token.box.y.center)]
         line = lines_by_box.get(label.box, [])
         row_index = (line or tokens or column)[0].row_index
-        days.append(Day(label.date, _select_own_tokens(0, line, tokens), headers, row_index))
+        line_dates = [label.date, *map(dates.get, line[1:])]
         days += [
-            Day(dates[token], _select_own_tokens(index, line, tokens), headers, row_index)
-            for index, token in enumerate(line[1:], 1)
-            if token in dates
+            Day(day, _select_own_tokens(index, line, tokens, headers), headers, row_index)
+            for index, day in enumerate(line_dates)
+            if day
         ]
     return days
 
 
-def _select_own_tokens(date_index: int, line: Row, tokens: list[Token]) -> list[Token]:
+def _select_own_tokens(
+    date_index: int, line: Row, tokens: list[Token], headers: ColumnHeaders
+) -> list[Token]:
     """In "05/03 SD, 09/03 SN", drop from `tokens` the periods of the other dates of `line`."""
     if len(line) < 2:
         return tokens
+    # A physician's days may be listed in one column for each period.
+    day = line[date_index]
+    if column_periods := headers.find_headers(day, *PERIOD_KINDS):
+        return tokens + [
+            replace(period, row_index=day.row_index, cell_index=day.cell_index)
+            for period in column_periods
+        ]
     periods = [t for t in select_tokens(tokens, *PERIOD_KINDS) if t.shares_cell(line[0])]
     cell = sorted([*line, *periods], key=lambda token: token.box.x.start)
     runs = [list(run) for _, run in groupby(cell, key=lambda token: token in line)]

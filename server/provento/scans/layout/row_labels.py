@@ -63,7 +63,7 @@ def restore_missed_labels(
     """Copy one-letter period labels that OCR missed in a block from a block that has them all."""
     periods = [select_tokens(margin, *PERIOD_KINDS) for margin in margins]
     sequences = [tuple(token.periods for token in labels) for labels in periods]
-    if not any(sequences):
+    if not any(sequences) or any(header.is_matrix for header, _ in blocks):
         return margins
     counts = Counter(sequence for sequence in sequences if sequence)
     model = sequences.index(max(counts, key=lambda sequence: (len(sequence), counts[sequence])))

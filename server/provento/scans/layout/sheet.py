@@ -23,6 +23,7 @@ class Sheet:
     rows: list[Row]
     cells: list[list[Cell]]
     rules: Rules
+    legend: Legend
 
     @cached_property
     def tokens(self) -> list[Token]:
@@ -39,7 +40,8 @@ def build_sheet(pages: Sequence[Page]) -> Sheet:
     tokenizer = Tokenizer(legend, has_bare_codes=_has_bare_codes(cells, legend))
     cells = join_wrapped_cells(cells, tokenizer.tokenize_rows(cells), page.rules)
     rows = [_join_times(row) for row in tokenizer.tokenize_rows(cells)]
-    return Sheet(_demote_day_labels(_join_stacked_periods(rows, page.rules)), cells, page.rules)
+    rows = _demote_day_labels(_join_stacked_periods(rows, page.rules))
+    return Sheet(rows, cells, page.rules, legend)
 
 
 def _has_bare_codes(cells: list[list[Cell]], legend: Legend) -> bool:
@@ -63,6 +65,10 @@ def _join_times(row: Row) -> Row:
     if len(times) < 2 or select_tokens(row, Kind.HOURS):
         return row
     first, second = times[:2]
+    # In a calendar row, "Ana 12h" and "Rui 12h" are different days.
+    names = select_tokens(row[row.index(first) : row.index(second)], Kind.NAME)
+    if not first.shares_cell(second) and any(map(second.shares_cell, names)):
+        return row
     start, end = parse_times(first.folded)[0], parse_times(second.folded)[0]
     if second.folded == "24h" or (first.shares_cell(second) and second.folded in ("6h", "12h")):
         end += start

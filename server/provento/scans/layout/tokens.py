@@ -9,7 +9,7 @@ from provento.scans.layout.rows import Cell
 from provento.scans.notation import dates, vocabulary
 from provento.scans.notation.amounts import AMOUNT_PATTERN
 from provento.scans.notation.hours import HOURS_PATTERN, TIME_PATTERN, Hours, parse_hours
-from provento.scans.notation.periods import PERIOD_WORD_PATTERN, Legend
+from provento.scans.notation.periods import DURATION_CODES, PERIOD_WORD_PATTERN, Legend
 from provento.scans.notation.text import WORD_START, fold_text, match_words
 from provento.scans.page import Box
 
@@ -102,12 +102,12 @@ class Tokenizer:
     def __init__(self, legend: Legend, *, has_bare_codes: bool) -> None:
         """`has_bare_codes` says that "N Ana" is a code and a name, not an initial and a surname."""
         self._legend = legend
-        codes = sorted(legend.list_codes() - {"24"}, key=len, reverse=True)
+        codes = sorted(legend.list_codes() - DURATION_CODES, key=len, reverse=True)
         code = rf"(?<![a-zç\d])(?:{'|'.join(codes)})(?![a-zç\d])"
         self._code = re.compile(code)
         alternatives = [
             rf"{code}(?= ?[:=)/+]| ?- | ?{vocabulary.TITLE_PATTERN})",
-            rf"(?:^|(?<=[{_MASK}(:,/+-]))(?: ?{code}[ /+]*)+(?=$|[{_MASK}(,;-])",
+            rf"(?:^|(?<=[{_MASK}(:,/+-]))(?: ?{code}[ /+]*)+(?=$|[{_MASK}(,;*-])",
             match_words("s[dn]|p[dn]|mt") + r"(?!\.)",
         ]
         if has_bare_codes:

@@ -9,6 +9,8 @@ from provento.scans.notation.hours import HOURS_PATTERN, Hours, merge_hours, par
 from provento.scans.notation.text import WORD_END, WORD_START, fold_text, match_words
 
 DAY_OFF = "f"
+# A shift's length in hours. These are codes only inside a matrix, and day numbers elsewhere.
+DURATION_CODES = frozenset({"6", "12", "18", "24"})
 
 _DEFAULT_HOURS = {
     "m": Hours.from_clock(7 * 60, 13 * 60),
@@ -23,8 +25,8 @@ _CODE_ALIASES = {
     **dict.fromkeys(("p24", "24"), "p"),
     **dict.fromkeys(("fe", "fo", "lm"), DAY_OFF),
     **{code: code for code in (*_DEFAULT_HOURS, DAY_OFF, "mt", "mn", "tn", "dn", "mtn")},
-    "m6": "m",
-    "t6": "t",
+    **dict.fromkeys(("m6", "6m"), "m"),
+    **dict.fromkeys(("t6", "6t"), "t"),
 }
 _WORDS_BY_CODE = {
     "m": "manha|matutin[oa]",
@@ -47,6 +49,8 @@ _LEGEND_ENTRIES = [
         rf"[ :(|=-]*(?:d[ae]s? )?(?P<hours>{HOURS_PATTERN})",
         rf"{_CODE} ?[=:-] ?(?P<words>[a-zç ]{{3,30}}?)[ :(-]+(?P<hours>{HOURS_PATTERN})",
         rf"(?P<hours>{HOURS_PATTERN})(?P<words>) ?= ?{_CODE}",
+        rf"(?<![\d:/])(?P<code>6|12|18) ?(?:=|-(?= ?[a-z])) ?(?P<words>{_DESCRIPTION}*?)"
+        rf"[ :(-]*(?:d[ae]s? )?(?P<hours>{HOURS_PATTERN})",
         rf"{_CODE} ?[=:-] ?(?P<words>{_DESCRIPTION}+)(?P<hours>)",
     )
 ]
@@ -108,6 +112,8 @@ def parse_legend(lines: Iterable[str]) -> Legend:
 
 def _is_definition(match: re.Match[str], line: str) -> bool:
     code = match["code"]
+    if code in DURATION_CODES:
+        return True
     if not line[match.start("code") : match.end("code")].isupper():
         return False
     if "=" in match[0]:

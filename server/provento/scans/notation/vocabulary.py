@@ -12,6 +12,7 @@ PERSONAL_HEADING_PATTERN = match_words(
     "meus?|minhas?|seus|suas?|teus|individual|(?:escala|agenda) pessoal"
 )
 SUBSTITUTE_COLUMN_PATTERN = match_words("substitut[oa]s?")
+WORKLOAD_COLUMN_PATTERN = match_words(r"c\.? ?h|carga")
 VACANCY_PATTERN = match_words("vag[oa]|descoberto|disponivel|em aberto|a definir")
 SOURCE_COLUMN_PATTERN = match_words("local|hospital|unidade|institui[cç]ao|onde|estabelecimento")
 PERSON_COLUMN_PATTERN = match_words(
@@ -48,7 +49,7 @@ INSTITUTION_PATTERN = (
 # Numbers that are neither days nor amounts.
 NUMBERED_LABEL_PATTERN = (
     rf"{WORD_START}(?:crm\W*(?:[a-z]{{2}}\W*)?\d[\d.]*|(?:plantonista|medico|clinico|sala|uti"
-    r"|consultorio|posto|equipe|box|semana|ala) ?0?\d(?![\d:h/-])|r[1-5]\b)"
+    r"|consultorio|posto|equipe|box|semana|ala|us[ab]) ?0?\d(?![\d:h/-])|r[1-5]\b)"
     r"|(?<!\d)[1-6][ºa] (?:semana|quinzena|fds|(?:fim|final) de semana|turno|andar|plantonista)"
 )
 SECTOR_PATTERN = match_words(

@@ -15,7 +15,12 @@ from provento.scans.notation.amounts import is_explicit_amount, parse_cents
 from provento.scans.page import Page
 from provento.scans.shifts.assignment import Assignment
 from provento.scans.shifts.headings import Headings
-from provento.scans.shifts.periods import combine_periods, find_period_tokens
+from provento.scans.shifts.periods import (
+    apply_end_note,
+    combine_periods,
+    find_coded_periods,
+    find_period_tokens,
+)
 from provento.scans.shifts.personal_lists import is_personal_list, list_personal_assignments
 from provento.scans.shifts.sections import split_by_physician
 from provento.scans.shifts.working_names import list_working_names
@@ -26,13 +31,16 @@ MAX_SPREAD = timedelta(days=366)
 
 def list_assignments(pages: Sequence[Page], reference_date: date) -> list[Assignment]:
     sheet = build_sheet(pages)
-    days = split_by_date_columns(sheet, reference_date) or split_by_date_rows(sheet, reference_date)
+    column_days = split_by_date_columns(sheet, reference_date)
+    days = column_days or split_by_date_rows(sheet, reference_date)
     if not days:
         return []
     headings = Headings(sheet, days)
-    coded = [assignment for day in days for assignment in _list_coded(day, headings)]
+    coded = [assignment for day in days for assignment in _list_coded(day, headings, sheet)]
     name_count = sum(len(select_tokens(day.tokens, Kind.NAME)) for day in days)
-    if len({assignment.name for assignment in coded}) > 1 and len(coded) > name_count:
+    # Where dates run down, a lone name over the codes may be a personal list's title.
+    is_matrix = bool(column_days) or len({assignment.name for assignment in coded}) > 1
+    if is_matrix and len(coded) > name_count:
         assignments = coded
     elif sections := split_by_physician(days, headings, sheet):
         assignments = [
@@ -91,12 +99,12 @@ def _list_named(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignme
         value_cents = _find_value(row)
         if not periods:
             yield Assignment(name.text, day.date, None, source_text, value_cents)
-        for hours in combine_periods(periods):
+        for hours in apply_end_note(combine_periods(periods), name, sheet):
             yield Assignment(name.text, day.date, hours, source_text, value_cents)
             value_cents = None
 
 
-def _list_coded(day: Day, headings: Headings) -> Iterator[Assignment]:
+def _list_coded(day: Day, headings: Headings, sheet: Sheet) -> Iterator[Assignment]:
     """Read cells that hold codes, hours or a mark, under a date and a name."""
     for token in select_tokens(day.tokens, Kind.MARK, *PERIOD_KINDS):
         names = day.headers.find_headers(token, Kind.NAME)
@@ -104,19 +112,11 @@ def _list_coded(day: Day, headings: Headings) -> Iterator[Assignment]:
             continue
         name = max(names, key=has_title)
         source_text = headings.find_source_text(day)
-        periods = _find_coded_periods(token, day)
+        periods = find_coded_periods(token, day, sheet)
         if not periods:
             yield Assignment(name.text, day.date, None, source_text)
         for hours in combine_periods(periods):
             yield Assignment(name.text, day.date, hours, source_text)
-
-
-def _find_coded_periods(token: Token, day: Day) -> list[Token]:
-    if token.kind is Kind.MARK:
-        return day.headers.find_headers(token, *PERIOD_KINDS)
-    # In a row that states its hours, "P" (plantão) only marks the day.
-    row_hours = day.headers.find_headers(token, Kind.HOURS) if token.folded == "p" else []
-    return [hours for hours in row_hours if hours.row_index == token.row_index] or [token]
 
 
 def _find_value(row: list[Token]) -> int | None:

@@ -66,8 +66,7 @@ class Headings:
     def find_owner_name(self) -> str | None:
         """Return the name that heads a personal list, as opposed to a chat's contact."""
         for label, name in pairwise(self._above):
-            is_field = label.row_index == name.row_index and name.kind is Kind.NAME
-            if is_field and re.fullmatch(vocabulary.PERSON_COLUMN_PATTERN, label.folded):
+            if name.kind is Kind.NAME and self._is_person_field(label, name):
                 return name.text
         if not self.mentions(_DATE_COLUMN_PATTERN):
             return None
@@ -79,6 +78,15 @@ class Headings:
                 and self._first_row_index - token.row_index <= MAX_OWNER_ROW_DISTANCE
             ),
             None,
+        )
+
+    def _is_person_field(self, label: Token, name: Token) -> bool:
+        """Tell the field "Médica: Ana" from the title "Cooperativa Médica do Piauí"."""
+        cell_text = self._sheet.get_cell_text(label)
+        return (
+            label.row_index == name.row_index
+            and bool(re.fullmatch(vocabulary.PERSON_COLUMN_PATTERN, label.folded))
+            and not re.search(rf"(?i){re.escape(label.text)} d[aeo]s? ", cell_text)
         )
 
     def _find_title(self) -> list[Token]:

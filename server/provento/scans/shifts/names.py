@@ -28,6 +28,7 @@ def match_names(user_name: str, written_names: Iterable[str]) -> set[str]:
     names = {text: _separate_words(split_name(text), user) for text in set(texts)}
     counts = Counter(names[text] for text in texts)
     matches = {name for name in counts if _is_form_of(name, user) or _extends(name, user)}
+    matches = matches or {name for name in counts if _extends_with_initials(name, user)}
     misreadings = {
         name: match
         for name in counts.keys() - matches
@@ -90,6 +91,16 @@ def _is_form_of(short: Name, full: Name) -> bool:
 def _extends(name: Name, user: Name) -> bool:
     """Tell whether `name` is the user's with more words, such as a middle name."""
     return name != user and _is_form_of(user, name)
+
+
+def _extends_with_initials(name: Name, user: Name) -> bool:
+    """Tell whether `name` adds a word and shortens another: "Ana P. L. Dias", "Ana Lima Dias"."""
+    shortened = (user[0], *(word[0] for word in user[1:-1]), user[-1])
+    return (
+        name[-1:] == user[-1:]
+        and _is_form_of(shortened, name)
+        and all(word in name or word[0] in name for word in user)
+    )
 
 
 def _abbreviates(short: str, full: str) -> bool:

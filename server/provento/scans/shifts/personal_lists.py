@@ -100,7 +100,7 @@ def _list_day_assignments(
         periods = (
             select_tokens(record, *PERIOD_KINDS)
             or [p for token in record for p in day.headers.find_headers(token, *PERIOD_KINDS)]
-            or find_title_periods(day, sheet)
+            or find_title_periods(day.row_index, sheet)
         )
         if not periods:
             yield Assignment(owner_name, day.date, None, source_text, value_cents)
