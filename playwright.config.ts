@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
+    // A tap aimed at a sliding sheet or toast can land beside its target on a busy machine.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en',
     timezoneId: 'America/Sao_Paulo',
     permissions: ['clipboard-read', 'clipboard-write', 'notifications'],

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../theme';
@@ -10,6 +11,7 @@ const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 7000;
 /** Clears the tab bar and the floating button. */
 const BOTTOM_OFFSET = 138;
+const SLIDE_MS = 160;
 
 export interface ToastOptions {
   message: string;
@@ -36,6 +38,7 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={toastConfig}
@@ -43,6 +46,8 @@ export function ToastHost() {
       position="bottom"
       bottomOffset={bottomOffset}
       avoidKeyboard={false}
+      // Unlike the default spring, this stops soon, so that Undo is not a moving target.
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : SLIDE_MS }}
     />
   );
 }
