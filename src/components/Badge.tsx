@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
-export function Badge({ label, tone }: { label: string; tone: Tone }) {
+export const Badge = memo(function BadgeView({ label, tone }: { label: string; tone: Tone }) {
   const backgroundColor = useTheme().tints[tone];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
@@ -11,7 +12,7 @@ export function Badge({ label, tone }: { label: string; tone: Tone }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

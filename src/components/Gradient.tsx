@@ -1,9 +1,15 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 /** Fills its parent with a diagonal gradient. */
-export function Gradient({ startColor, endColor }: { startColor: string; endColor: string }) {
+export const Gradient = memo(function GradientView({
+  startColor,
+  endColor,
+}: {
+  startColor: string;
+  endColor: string;
+}) {
   const gradientId = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -18,4 +24,4 @@ export function Gradient({ startColor, endColor }: { startColor: string; endColo
       </Svg>
     </View>
   );
-}
+});

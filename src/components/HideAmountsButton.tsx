@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setPreferences, usePreferencesStore } from '../store/preferencesStore';
 import { IconButton } from './IconButton';
 
-export function HideAmountsButton() {
+export const HideAmountsButton = memo(function HideAmountsButtonView() {
   const { t } = useTranslation();
   const areAmountsHidden = usePreferencesStore(state => state.areAmountsHidden);
   return (
@@ -12,4 +13,4 @@ export function HideAmountsButton() {
       onPress={() => setPreferences({ areAmountsHidden: !areAmountsHidden })}
     />
   );
-}
+});

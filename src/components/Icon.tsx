@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { useTheme, type ColorName } from '../theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -13,9 +13,14 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible label. */
-export function Icon({ name, size = 20, color = 'text', colorValue }: IconProps) {
+export const Icon = memo(function IconView({
+  name,
+  size = 20,
+  color = 'text',
+  colorValue,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons aria-hidden name={name} size={size} color={colorValue ?? colors[color]} />
   );
-}
+});

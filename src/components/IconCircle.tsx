@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SourceColor } from '../domain/types';
 import { getTranslucentColor, radius, useTheme, type Tone } from '../theme';
@@ -11,7 +12,12 @@ interface IconCircleProps {
   sourceColor?: SourceColor;
 }
 
-export function IconCircle({ icon, size = 40, tone = 'primary', sourceColor }: IconCircleProps) {
+export const IconCircle = memo(function IconCircleView({
+  icon,
+  size = 40,
+  tone = 'primary',
+  sourceColor,
+}: IconCircleProps) {
   const { colors, sourceColors } = useTheme();
   const color = sourceColor ? sourceColors[sourceColor] : colors[tone];
   const backgroundColor = getTranslucentColor(color);
@@ -20,7 +26,7 @@ export function IconCircle({ icon, size = 40, tone = 'primary', sourceColor }: I
       <Icon name={icon} size={size / 2} colorValue={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../navigation/routes';
@@ -9,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Shows the most urgent sync problem, and nothing while syncing works. */
-export function SyncBanner() {
+export const SyncBanner = memo(function SyncBannerView() {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
   const { syncNow } = useSession();
@@ -56,7 +57,7 @@ export function SyncBanner() {
     );
   }
   return null;
-}
+});
 
 interface StatusStripProps {
   tone: Tone;

@@ -1,8 +1,13 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import {
+  createStyles,
   fonts,
   textVariants,
-  useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -28,15 +33,16 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -44,4 +50,18 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+function mapStyles<Name extends string>(values: Record<Name, string>, property: keyof TextStyle) {
+  const styleEntries = Object.entries(values).map(([name, value]) => [name, { [property]: value }]);
+  return Object.fromEntries(styleEntries) as Record<Name, TextStyle>;
+}
+
+// Every style is created once, because a screen renders hundreds of texts.
+const useColorStyles = createStyles(({ colors }) => mapStyles(colors, 'color'));
+const weightStyles = StyleSheet.create(mapStyles(fonts, 'fontFamily'));
+const variantStyles = StyleSheet.create(textVariants);
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HelpButton } from '../../../components/HelpButton';
 import { Header } from '../../../components/Header';
@@ -13,7 +14,7 @@ const GUIDE_STEPS = [
   { topic: 'export', icon: 'calendar-export-outline' },
 ] as const;
 
-export function CalendarHeader({ month }: { month: Month }) {
+const HeaderActions = memo(function HeaderActionsView() {
   const { t } = useTranslation(['calendar', 'common']);
   const navigation = useAppNavigation();
   const guideSteps = GUIDE_STEPS.map(({ topic, icon }) => ({
@@ -22,19 +23,24 @@ export function CalendarHeader({ month }: { month: Month }) {
     message: t(`guide.${topic}.message`),
   }));
   return (
+    <>
+      <IconButton
+        icon="camera-outline"
+        label={t('common:scanSchedule')}
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <HelpButton steps={guideSteps} />
+    </>
+  );
+});
+
+export function CalendarHeader({ month }: { month: Month }) {
+  const { t } = useTranslation();
+  return (
     <Header
-      title={t('common:tabs.calendar')}
+      title={t('tabs.calendar')}
       leading={<ExportShiftsButton month={month} />}
-      actions={
-        <>
-          <IconButton
-            icon="camera-outline"
-            label={t('common:scanSchedule')}
-            onPress={() => navigation.navigate('Scan')}
-          />
-          <HelpButton steps={guideSteps} />
-        </>
-      }
+      actions={<HeaderActions />}
     />
   );
 }

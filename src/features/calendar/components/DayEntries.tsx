@@ -42,8 +42,9 @@ export function DayEntries({ date, entries, onAdd }: DayEntriesProps) {
       summary={minutes > 0 ? `${formatDuration(minutes)} · ${ownShare}` : ownShare}
     >
       <ListCard>
-        {entries.map(entry => (
-          <EntryRow key={entry.id} entry={entry} showsDuration />
+        {/* Rows hold no state, so keying them by position lets another day reuse them. */}
+        {entries.map((entry, index) => (
+          <EntryRow key={index} entry={entry} showsDuration />
         ))}
       </ListCard>
     </Section>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
@@ -19,6 +20,29 @@ interface MonthGridProps {
   onSwipe(monthCount: number): void;
 }
 
+const WeekdayInitials = memo(function WeekdayInitialsView() {
+  const { formatDate } = useFormatters();
+  // The second week of any month is complete.
+  const week = getCalendarWeeks(getMonth(useToday()))[1];
+  const weekdayInitials = week.map(date => date && formatDate(date, 'weekdayInitial'));
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {weekdayInitials.map((initial, weekday) => (
+        <Text
+          key={weekday}
+          variant="caption"
+          weight="semibold"
+          color="textSecondary"
+          align="center"
+          style={styles.column}
+        >
+          {initial}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
 /** The days of the month of `selectedDate`. */
 export function MonthGrid({
   selectedDate,
@@ -32,8 +56,6 @@ export function MonthGrid({
   const ledger = useLedger();
   const today = useToday();
   const weeks = getCalendarWeeks(getMonth(selectedDate));
-  // The second week of any month is complete.
-  const weekdayInitials = weeks[1].map(date => date && formatDate(date, 'weekdayInitial'));
 
   function describeDay(date: CalendarDate): string {
     const entries = entriesByDate.get(date) ?? [];
@@ -57,20 +79,7 @@ export function MonthGrid({
   // Cells are keyed by position, so that changing month updates them instead of remounting them.
   return (
     <>
-      <View aria-hidden style={styles.weekdays}>
-        {weekdayInitials.map((initial, weekday) => (
-          <Text
-            key={weekday}
-            variant="caption"
-            weight="semibold"
-            color="textSecondary"
-            align="center"
-            style={styles.column}
-          >
-            {initial}
-          </Text>
-        ))}
-      </View>
+      <WeekdayInitials />
       <MonthGestureArea onSwipe={onSwipe} onLongPress={handleLongPress}>
         {weeks.map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>

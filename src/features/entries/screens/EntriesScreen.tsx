@@ -1,5 +1,5 @@
 import type { RouteProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../../components/FloatingButton';
 import { HelpButton } from '../../../components/HelpButton';
@@ -20,7 +20,7 @@ import { EntryListHeader } from '../list/EntryListHeader';
 import { SwipeList } from '../list/SwipeList';
 import { useEntryList } from '../list/useEntryList';
 
-function EntriesGuide() {
+const EntriesGuide = memo(function EntriesGuideView() {
   const { t } = useTranslation('entries');
   return (
     <HelpButton
@@ -39,7 +39,7 @@ function EntriesGuide() {
       ]}
     />
   );
-}
+});
 
 export function EntriesScreen({ route }: { route: RouteProp<TabParamList, 'Entries'> }) {
   const { t } = useTranslation();
