@@ -47,7 +47,7 @@ test('Acceptance 6: two shifts on the 5th show as dots, and tapping the day list
   await getDay(page, 'January 6').tap();
   await expect(page.getByText('Nothing on this day')).toBeVisible();
   await expect(getDay(page, 'January 5').getByTestId('shift-dot')).toHaveCount(2);
-  await expect(page.getByTestId('shift-dot')).toHaveCount(2);
+  await expect(page.getByTestId('shift-dot').filter({ visible: true })).toHaveCount(2);
   await expect(page.getByTestId('calendar-month')).toContainText('2 shifts · 24 h');
 
   await getDay(page, 'January 5').tap();

@@ -10,7 +10,7 @@ defineScene('calendar', async ({ page, t, today, capture }) => {
   await page.getByRole('button', { name: t('common:help') }).tap();
   await capture('guide');
   await page.getByRole('button', { name: t('common:close') }).tap();
-  await page.getByTestId('shift-dot').nth(5).tap();
+  await page.getByTestId('shift-dot').filter({ visible: true }).nth(5).tap();
 });
 
 defineScene('calendar-empty', async ({ page, t, capture }) => {

@@ -18,7 +18,7 @@ interface DayCellProps {
   date: CalendarDate;
   accessibilityLabel: string;
   ledger: Ledger;
-  entries: Entry[] | undefined;
+  entries: Entry[];
   isToday: boolean;
   isSelected: boolean;
   onSelect(date: CalendarDate): void;
@@ -29,7 +29,7 @@ export const DayCell = memo(function DayCellView({
   date,
   accessibilityLabel,
   ledger,
-  entries = [],
+  entries,
   isToday,
   isSelected,
   onSelect,

@@ -71,7 +71,6 @@ export function CalendarScreen({ route }: { route: RouteProp<TabParamList, 'Cale
           <MonthHeading month={month} summary={summary} onMonthChange={showMonth} />
           <MonthGrid
             selectedDate={selectedDate}
-            entriesByDate={summary.entriesByDate}
             onSelect={setPickedDate}
             onLongPress={handleLongPress}
             onSwipe={monthCount => showMonth(addMonthsToMonth(month, monthCount))}
