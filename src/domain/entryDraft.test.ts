@@ -83,7 +83,7 @@ describe('an edit', () => {
 
   test('changes nothing when saved three more times', () => {
     const moved = applyEdit(entry, { firstDueDate: '2027-02-15' });
-    expect(applyEdit(edit(applyEdit(moved, {}), {}), {})).toEqual(moved);
+    expect(applyEdit(applyEdit(applyEdit(moved, {}), {}), {})).toEqual(moved);
   });
 
   test('adds an installment after the moved ones', () => {
